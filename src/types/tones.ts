@@ -1,0 +1,2 @@
+/** The semantic colour of a status. */
+export type Tone = 'success' | 'warning' | 'danger' | 'neutral';

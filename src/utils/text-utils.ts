@@ -1,0 +1,44 @@
+// ZWNJ and ZWJ are not listed: Persian and Indic spelling depends on them.
+const INVISIBLE_CHARACTERS =
+  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+// Hermes constructs a collator for each localeCompare call, so one is shared.
+const naturalCollator = new Intl.Collator('en', { numeric: true });
+
+/** Converts to NFC, removes invisible characters and collapses white space. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** Orders digit sequences by numeric value: 2, 12, A2, A10. */
+export function compareNaturalOrder(first: string, second: string): number {
+  return naturalCollator.compare(first, second);
+}
+
+/** "1 student", "2 students". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(
+  ...parts: Array<string | null | undefined | false>
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The first letter or digit of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const [firstInitial = '', ...otherInitials] = name
+    .split(' ')
+    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
+}

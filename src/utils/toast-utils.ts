@@ -1,0 +1,28 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const DEFAULT_DURATION_MS = 2500;
+const EXTENDED_DURATION_MS = 5000;
+
+export interface ToastContent {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(content: ToastContent): void {
+  const isExtended = content.isError || content.action;
+  Toast.show({
+    props: content,
+    visibilityTime: isExtended ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+export function showSaveErrorToast(): void {
+  showToast({ message: "Couldn't save, try again", isError: true });
+}
