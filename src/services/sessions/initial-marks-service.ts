@@ -1,0 +1,106 @@
+import type {
+  LocalDate,
+  Mark,
+  Session,
+  SessionDraft,
+  Student,
+} from '../../types/entities';
+import { getEndOfDay } from '../../utils/date-utils';
+import { hasLeftBy } from '../students/roster-service';
+import type { MarksByStudentId } from './marking-service';
+import { createMarkLookup } from './session-service';
+import {
+  countAttendanceByStudent,
+  getStudentCounts,
+} from './statistics-service';
+
+interface MarkingContext {
+  /** The whole class, including students who have left. */
+  roster: readonly Student[];
+  /** Every saved session of the class. */
+  sessions: readonly Session[];
+  date: LocalDate;
+  today: LocalDate;
+}
+
+/**
+ * Students added after `date` and missing from at least one saved session. The
+ * second condition lets a new user fill in earlier days for the whole class.
+ */
+function findLateJoiners({
+  roster,
+  sessions,
+  date,
+  today,
+}: MarkingContext): Student[] {
+  const endOfDay = getEndOfDay(date).getTime();
+  const laterStudents = roster.filter(
+    student => Date.parse(student.createdAt) > endOfDay,
+  );
+  if (date === today || laterStudents.length === 0) {
+    return [];
+  }
+  const counts = countAttendanceByStudent(sessions);
+  return laterStudents.filter(
+    student => getStudentCounts(counts, student.id).marked < sessions.length,
+  );
+}
+
+function createNewSessionMarks(context: MarkingContext): MarksByStudentId {
+  const lateJoiners = new Set(findLateJoiners(context));
+  const marks = new Map<string, Mark>();
+  for (const student of context.roster) {
+    if (!hasLeftBy(student, context.date)) {
+      marks.set(student.id, lateJoiners.has(student) ? 'notCounted' : 'absent');
+    }
+  }
+  return marks;
+}
+
+function createSavedSessionMarks(
+  session: Session,
+  { roster, date, today }: MarkingContext,
+): MarksByStudentId {
+  const getSavedMark = createMarkLookup(session);
+  const savedAt = Date.parse(session.updatedAt);
+  const marks = new Map<string, Mark>();
+  for (const student of roster) {
+    const savedMark = getSavedMark(student.id);
+    if (savedMark !== 'notCounted') {
+      marks.set(student.id, savedMark);
+    } else if (!hasLeftBy(student, date)) {
+      const joinsToday =
+        date === today && Date.parse(student.createdAt) > savedAt;
+      marks.set(student.id, joinsToday ? 'absent' : 'notCounted');
+    }
+  }
+  return marks;
+}
+
+/** The marks that `context.date` shows before the user changes any. */
+export function createInitialMarks(context: MarkingContext): MarksByStudentId {
+  const session = context.sessions.find(({ date }) => date === context.date);
+  return session
+    ? createSavedSessionMarks(session, context)
+    : createNewSessionMarks(context);
+}
+
+/** Students added since `draft` was stored keep their initial marks. */
+export function applyDraft(
+  initialMarks: MarksByStudentId,
+  draft: SessionDraft,
+  roster: readonly Student[],
+): MarksByStudentId {
+  const getDraftMark = createMarkLookup(draft);
+  const storedAt = Date.parse(draft.updatedAt);
+  const marks = new Map(initialMarks);
+  for (const { id, createdAt } of roster) {
+    const draftMark = getDraftMark(id);
+    const isAddedSince =
+      draftMark === 'notCounted' && Date.parse(createdAt) > storedAt;
+    if (marks.has(id) && !isAddedSince) {
+      marks.set(id, draftMark);
+    }
+  }
+  return marks;
+}
