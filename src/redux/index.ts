@@ -1,0 +1,11 @@
+export * from './selectors/classSelectors';
+export * from './selectors/sessionSelectors';
+export * from './selectors/settingsSelectors';
+export * from './selectors/studentSelectors';
+export * from './store/app-store';
+export * from './thunks/classThunks';
+export * from './thunks/registerThunks';
+export * from './thunks/sessionThunks';
+export * from './thunks/settingsThunks';
+export * from './thunks/studentThunks';
+export type { RootState, StoreDispatch, StoreThunk } from './types';

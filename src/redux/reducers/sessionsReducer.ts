@@ -1,0 +1,36 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import {
+  excludeSessionKey,
+  removeStudentMark,
+} from '../../services/sessions/session-service';
+import type { Session } from '../../types/entities';
+import {
+  removeClass,
+  removeSession,
+  removeStudent,
+  upsertSession,
+} from '../actions';
+
+export default function sessionsReducer(
+  sessions: Session[] = [],
+  action: UnknownAction,
+): Session[] {
+  if (upsertSession.match(action)) {
+    return [...excludeSessionKey(sessions, action.payload), action.payload];
+  }
+  if (removeSession.match(action)) {
+    return excludeSessionKey(sessions, action.payload);
+  }
+  if (removeStudent.match(action)) {
+    const { id, classId } = action.payload;
+    return sessions
+      .map(session =>
+        session.classId === classId ? removeStudentMark(session, id) : session,
+      )
+      .filter(({ markedIds }) => markedIds.length > 0);
+  }
+  if (removeClass.match(action)) {
+    return sessions.filter(({ classId }) => classId !== action.payload);
+  }
+  return sessions;
+}
