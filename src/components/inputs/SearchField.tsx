@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { JSX } from 'react';
+import IconButton from '../buttons/IconButton';
+import ThemedIcon from '../icons/ThemedIcon';
+import InputBox from './InputBox';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessibility label. */
+  label: string;
+  query: string;
+  autoFocus?: boolean;
+  onChangeQuery(query: string): void;
+}
+
+export default function SearchField({
+  label,
+  query,
+  autoFocus,
+  onChangeQuery,
+}: SearchFieldProps): JSX.Element {
+  return (
+    <InputBox
+      aria-label={label}
+      placeholder={label}
+      value={query}
+      onChangeText={onChangeQuery}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      leading={<ThemedIcon icon={Search} color="textSecondary" size={20} />}
+      trailing={
+        query !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear search"
+            color="textSecondary"
+            onPress={() => onChangeQuery('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useState } from 'react';
+import { createAppStore, type AppStore } from '../redux';
+import type { KeyValueStorage } from '../types/adapters';
+
+type LoadState =
+  | { status: 'loading' }
+  | { status: 'failed' }
+  | { status: 'loaded'; store: AppStore };
+
+interface StoreLoader {
+  loadState: LoadState;
+  /** Reads storage again. Resolves to whether the store was loaded. */
+  loadStore(): Promise<boolean>;
+}
+
+export function useStoreLoader(storage: KeyValueStorage): StoreLoader {
+  const [loadState, setLoadState] = useState<LoadState>({ status: 'loading' });
+
+  const loadStore = useCallback(async () => {
+    try {
+      setLoadState({ status: 'loaded', store: await createAppStore(storage) });
+      return true;
+    } catch {
+      setLoadState({ status: 'failed' });
+      return false;
+    }
+  }, [storage]);
+
+  useEffect(() => {
+    loadStore();
+  }, [loadStore]);
+
+  return { loadState, loadStore };
+}
