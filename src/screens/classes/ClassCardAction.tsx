@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, PressableSurface, ThemedText } from '../../components';
+import { usePalette } from '../../hooks/usePalette';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLatestDraft } from '../../redux';
+import { formatFraction } from '../../services/sessions/statistics-format-service';
+import { sumSessionCounts } from '../../services/sessions/statistics-service';
+import {
+  MAX_FIXED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '../../themes';
+import type { ClassGroup, LocalDate, Session } from '../../types/entities';
+
+interface ClassCardActionProps {
+  classGroup: ClassGroup;
+  today: LocalDate;
+  todaySession: Session | undefined;
+  hasStudents: boolean;
+}
+
+/** Continue for a draft, today's count once marked, and otherwise Mark. */
+export default function ClassCardAction({
+  classGroup: { id: classId, name, archived },
+  today,
+  todaySession,
+  hasStudents,
+}: ClassCardActionProps): JSX.Element | null {
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const draft = useStoreSelector(state => selectLatestDraft(state, classId));
+
+  function openMarking(): void {
+    navigation.navigate('MarkAttendance', {
+      classId,
+      date: draft?.date ?? today,
+    });
+  }
+
+  if (archived) {
+    return <Badge icon={Archive} label="Archived" tone="warning" />;
+  }
+
+  if (todaySession && !draft) {
+    const fraction = formatFraction(sumSessionCounts([todaySession]));
+    return (
+      <PressableSurface
+        aria-label={`Edit today in ${name}, ${fraction} present`}
+        onPress={openMarking}
+        style={styles.touchTarget}
+      >
+        <Badge icon={Check} label={fraction} tone="success" />
+      </PressableSurface>
+    );
+  }
+
+  if (!hasStudents) {
+    return null;
+  }
+
+  const label = draft ? 'Continue' : 'Mark';
+  return (
+    <PressableSurface
+      aria-label={`${label} ${name}`}
+      onPress={openMarking}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.pill, { backgroundColor: palette.primary }]}>
+        <ThemedText
+          variant="control"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
+          {label}
+        </ThemedText>
+      </View>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  pill: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.pill,
+  },
+});

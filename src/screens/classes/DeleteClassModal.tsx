@@ -1,0 +1,46 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import type { JSX } from 'react';
+import { ConfirmModal } from '../../components';
+import { useMutation } from '../../hooks/useMutation';
+import { useStoreSelector } from '../../hooks/useStore';
+import { deleteClass, selectClassSessions, selectRoster } from '../../redux';
+import type { ClassGroup } from '../../types/entities';
+import { formatCount } from '../../utils/text-utils';
+import { showToast } from '../../utils/toast-utils';
+
+interface DeleteClassModalProps {
+  classGroup: ClassGroup;
+  onClose(): void;
+}
+
+export default function DeleteClassModal({
+  classGroup: { id, name },
+  onClose,
+}: DeleteClassModalProps): JSX.Element {
+  const navigation = useNavigation();
+  const runMutation = useMutation();
+  const roster = useStoreSelector(state => selectRoster(state, id));
+  const sessions = useStoreSelector(state => selectClassSessions(state, id));
+  const studentsText = formatCount(roster.length, 'student');
+  const daysText = formatCount(sessions.length, 'day');
+
+  function handleConfirm(): void {
+    runMutation(deleteClass(id), () => {
+      navigation.dispatch(StackActions.popTo('Classes'));
+      showToast({ message: `Deleted ${name}` });
+    });
+  }
+
+  return (
+    <ConfirmModal
+      isDestructive
+      icon={Trash}
+      title={`Delete ${name}?`}
+      message={`This removes ${studentsText} and ${daysText} of attendance. It can't be undone.`}
+      confirmLabel="Delete"
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+export { default as ClassDetailScreen } from './classes/ClassDetailScreen';
+export { default as ClassFormScreen } from './classes/ClassFormScreen';
+export { default as ClassesScreen } from './classes/ClassesScreen';
+export { default as ImportStudentsScreen } from './import/ImportStudentsScreen';
+export { default as ExportReportScreen } from './reports/ExportReportScreen';
+export { default as SearchScreen } from './search/SearchScreen';
+export { default as ClassCalendarScreen } from './sessions/ClassCalendarScreen';
+export { default as MarkAttendanceScreen } from './sessions/MarkAttendanceScreen';
+export { default as AboutScreen } from './settings/AboutScreen';
+export { default as LicensesScreen } from './settings/LicensesScreen';
+export { default as RecoveryScreen } from './settings/RecoveryScreen';
+export { default as SettingsScreen } from './settings/SettingsScreen';
+export { default as AddStudentScreen } from './students/AddStudentScreen';
+export { default as EditStudentScreen } from './students/EditStudentScreen';
+export { default as StudentDetailScreen } from './students/StudentDetailScreen';
