@@ -1,0 +1,17 @@
+import { TextInput } from 'react-native';
+
+/** Like the system pickers, it does not accept a date after `maximumDate`. */
+export default function FakeDatePicker({
+  date,
+  maximumDate,
+  onSelect,
+  onClose,
+}) {
+  function selectDate(selectedDate) {
+    if (selectedDate <= maximumDate) {
+      onClose();
+      onSelect(selectedDate);
+    }
+  }
+  return <TextInput aria-label="Date" value={date} onChangeText={selectDate} />;
+}
