@@ -9,6 +9,7 @@ export { default as IconButton } from './buttons/IconButton';
 export { default as PillButton } from './buttons/PillButton';
 export { default as PressableSurface } from './buttons/PressableSurface';
 export { default as TextButton } from './buttons/TextButton';
+export { default as MonthGrid } from './calendar/MonthGrid';
 export { default as Banner } from './containers/Banner';
 export { default as Card } from './containers/Card';
 export { default as Divider } from './containers/Divider';
