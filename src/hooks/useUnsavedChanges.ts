@@ -35,6 +35,11 @@ export function useUnsavedChanges(hasChanges: boolean): UnsavedChanges {
     confirmDiscard(() => navigation.dispatch(data.action)),
   );
 
+  // A cancelled iOS swipe has frozen the stack in react-native-screens.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isGuarded });
+  }, [navigation, isGuarded]);
+
   // Runs after the unguarded render, or usePreventRemove would block the exit.
   useEffect(() => {
     exitAction?.();

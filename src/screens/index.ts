@@ -5,7 +5,7 @@ export { default as ImportStudentsScreen } from './import/ImportStudentsScreen';
 export { default as ExportReportScreen } from './reports/ExportReportScreen';
 export { default as SearchScreen } from './search/SearchScreen';
 export { default as ClassCalendarScreen } from './sessions/ClassCalendarScreen';
-export { default as MarkAttendanceScreen } from './sessions/MarkAttendanceScreen';
+export { default as MarkAttendanceScreen } from './marking/MarkAttendanceScreen';
 export { default as AboutScreen } from './settings/AboutScreen';
 export { default as LicensesScreen } from './settings/LicensesScreen';
 export { default as RecoveryScreen } from './settings/RecoveryScreen';

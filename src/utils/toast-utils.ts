@@ -10,7 +10,10 @@ export interface ToastContent {
   action?: { label: string; onPress(): void };
 }
 
+let latestContent: ToastContent | undefined;
+
 export function showToast(content: ToastContent): void {
+  latestContent = content;
   const isExtended = content.isError || content.action;
   Toast.show({
     props: content,
@@ -21,6 +24,13 @@ export function showToast(content: ToastContent): void {
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** Hides the current toast only if it has an action. */
+export function hideActionToast(): void {
+  if (latestContent?.action) {
+    hideToast();
+  }
 }
 
 export function showSaveErrorToast(): void {

@@ -72,9 +72,16 @@ export function getSessionIds(
   };
 }
 
+export function countStudentsWithMark(
+  marks: MarksByStudentId,
+  mark: Mark,
+): number {
+  return [...marks.values()].filter(value => value === mark).length;
+}
+
 export function countMarks(marks: MarksByStudentId): AttendanceCounts {
-  const { presentIds, markedIds } = getSessionIds(marks);
-  return { present: presentIds.length, marked: markedIds.length };
+  const present = countStudentsWithMark(marks, 'present');
+  return { present, marked: present + countStudentsWithMark(marks, 'absent') };
 }
 
 export function hasChangedMarks(
