@@ -1,0 +1,8 @@
+import BootSplash from 'react-native-bootsplash';
+import type { SplashScreen } from '../types/adapters';
+
+export const splashScreen: SplashScreen = {
+  hideSplash() {
+    BootSplash.hide({ fade: true });
+  },
+};

@@ -1,0 +1,10 @@
+import { Appearance } from 'react-native';
+import type { SystemAppearance } from '../types/adapters';
+
+export const systemAppearance: SystemAppearance = {
+  setAppearance(appearance) {
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  },
+};

@@ -1,0 +1,132 @@
+import { Platform } from 'react-native';
+import { nativeFiles, nativeModules } from '../../fakes/fake-native-modules';
+import { types } from '@react-native-documents/picker';
+import { filePicker } from '../../../src/native/file-picker';
+
+const { pick, keepLocalCopy, writeDocuments } = nativeModules.RNDocumentPicker;
+
+const DOCUMENT = {
+  uri: 'content://provider/7',
+  name: '10A #1.csv',
+  isVirtual: false,
+};
+// On iOS the rejection is not an instance of Error.
+const CANCELLATION = { code: 'OPERATION_CANCELED' };
+
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
+describe('pickFile', () => {
+  beforeEach(() => {
+    pick.mockResolvedValue([{ ...DOCUMENT }]);
+    keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => [
+      { status: 'success', localUri: `file:///app%20cache/uuid/${fileName}` },
+    ]);
+  });
+
+  test('returns the original name and the decoded path of a copy', async () => {
+    expect(await filePicker.pickFile('spreadsheet')).toEqual({
+      name: '10A #1.csv',
+      path: '/app cache/uuid/picked-file',
+      directory: '/app cache/uuid',
+    });
+  });
+
+  test('names a file whose provider returns no name', async () => {
+    pick.mockResolvedValue([{ ...DOCUMENT, name: null }]);
+    expect((await filePicker.pickFile('backup')).name).toBe('Selected file');
+  });
+
+  test.each([
+    ['spreadsheet', 'public.comma-separated-values-text'],
+    ['spreadsheet', 'public.tab-separated-values-text'],
+    ['spreadsheet', 'com.microsoft.excel.xls'],
+    ['spreadsheet', 'org.openxmlformats.spreadsheetml.sheet'],
+    ['backup', 'public.json'],
+  ])('on iOS, imports a copy of a %s of type %s', async (kind, type) => {
+    await filePicker.pickFile(kind);
+    expect(pick.mock.lastCall[0]).toMatchObject({
+      mode: 'import',
+      type: expect.arrayContaining([type]),
+    });
+  });
+
+  test('on Android, does not filter by type', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await filePicker.pickFile('backup');
+    expect(pick.mock.lastCall[0].type).toEqual([types.allFiles]);
+  });
+
+  test('converts a virtual file to a workbook', async () => {
+    pick.mockResolvedValue([{ ...DOCUMENT, isVirtual: true }]);
+    await filePicker.pickFile('spreadsheet');
+    const [file] = keepLocalCopy.mock.lastCall[0].files;
+    expect(file.convertVirtualFileToType).toBe(types.xlsx);
+  });
+
+  test('resolves to null on cancellation', async () => {
+    pick.mockRejectedValue(CANCELLATION);
+    expect(await filePicker.pickFile('backup')).toBeNull();
+  });
+
+  test('rejects on any other error code', async () => {
+    const error = { code: 'ASYNC_OP_IN_PROGRESS' };
+    pick.mockRejectedValue(error);
+    await expect(filePicker.pickFile('backup')).rejects.toBe(error);
+  });
+
+  test('rejects when the copy has an error status', async () => {
+    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+    await expect(filePicker.pickFile('backup')).rejects.toThrow('ENOSPC');
+  });
+
+  test('rejects before copying when the cache is not writable', async () => {
+    nativeModules.RNFSManager.mkdir.mockRejectedValueOnce(new Error('ENOSPC'));
+    await expect(filePicker.pickFile('backup')).rejects.toThrow('ENOSPC');
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  test('deletes its probe directory', async () => {
+    await filePicker.pickFile('backup');
+    expect([...nativeFiles.keys()]).toEqual([]);
+  });
+});
+
+describe('saveFile', () => {
+  const FILE = {
+    name: 'Rolltick backup.json',
+    path: '/cache/Rolltick backup.json',
+    mimeType: 'application/json',
+  };
+
+  beforeEach(() => {
+    writeDocuments.mockResolvedValue([{ uri: DOCUMENT.uri, error: null }]);
+  });
+
+  test('exports a copy from an encoded file URI', async () => {
+    await filePicker.saveFile(FILE);
+    expect(writeDocuments).toHaveBeenCalledWith({
+      sourceUris: ['file:///cache/Rolltick%20backup.json'],
+      fileName: FILE.name,
+      mimeType: FILE.mimeType,
+      copy: true,
+    });
+  });
+
+  test('resolves to true after a save', async () => {
+    expect(await filePicker.saveFile(FILE)).toBe(true);
+  });
+
+  test('resolves to false on cancellation', async () => {
+    writeDocuments.mockRejectedValue(CANCELLATION);
+    expect(await filePicker.saveFile(FILE)).toBe(false);
+  });
+
+  test('rejects when the result has an error', async () => {
+    writeDocuments.mockResolvedValue([{ error: 'No data was copied' }]);
+    await expect(filePicker.saveFile(FILE)).rejects.toThrow(
+      'No data was copied',
+    );
+  });
+});
