@@ -39,7 +39,8 @@ export function getEndOfDay(date: LocalDate): Date {
 }
 
 export function getMillisecondsUntilMidnight(): number {
-  return moment().add(1, 'day').startOf('day').diff(moment());
+  const now = moment();
+  return now.clone().endOf('day').diff(now) + 1;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -1,20 +1,26 @@
 // ZWNJ and ZWJ are not listed: Persian and Indic spelling depends on them.
 const INVISIBLE_CHARACTERS =
-  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+// Includes control characters, and a ZWNJ or ZWJ that follows no letter.
+const WHITE_SPACE_RUNS = /(?:^|[\s\p{Cc}])[\s\p{Cc}\u200C-\u200D]*/gu;
 
 // Hermes constructs a collator for each localeCompare call, so one is shared.
-const naturalCollator = new Intl.Collator('en', { numeric: true });
+const naturalCollator = new Intl.Collator('en', {
+  numeric: true,
+  sensitivity: 'accent',
+});
 
 /** Converts to NFC, removes invisible characters and collapses white space. */
 export function normalizeText(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/\s+/g, ' ')
+    .replace(WHITE_SPACE_RUNS, ' ')
     .trim()
     .normalize('NFC');
 }
 
-/** Orders digit sequences by numeric value: 2, 12, A2, A10. */
+/** Ignores case, and orders digit sequences by numeric value: 2, 12, A2, A10. */
 export function compareNaturalOrder(first: string, second: string): number {
   return naturalCollator.compare(first, second);
 }

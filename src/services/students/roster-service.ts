@@ -29,11 +29,14 @@ export function hasLeftBy(student: Student, date: LocalDate): boolean {
   return student.withdrawalDate !== undefined && student.withdrawalDate <= date;
 }
 
+// Persian names are typed with a space, a ZWNJ or nothing between their parts.
+const SPACES_AND_JOINERS = /[ \u200C-\u200D]/g;
+
 function foldField(text: string): string {
   // Upper case, because "ß" and "SS" differ in lower case.
   return normalizeText(text.normalize('NFKC'))
     .toUpperCase()
-    .replaceAll(' ', '');
+    .replace(SPACES_AND_JOINERS, '');
 }
 
 /** Equal for the same name and roll number, ignoring case, spacing and Unicode form. */
