@@ -5,6 +5,7 @@ import type {
   Session,
 } from '../../types/entities';
 import type { Tone } from '../../types/tones';
+import { groupByKey } from '../../utils/array-utils';
 import { isDateInRange } from '../../utils/date-utils';
 
 export type CountsByStudentId = ReadonlyMap<string, AttendanceCounts>;
@@ -23,15 +24,19 @@ export function countAttendanceByStudent(
     return counts;
   };
 
-  for (const { date, markedIds, presentIds } of sessions) {
-    if (!isDateInRange(date, range)) {
-      continue;
+  // Loaded sessions share `markedIds` arrays, so each array is traversed once.
+  const sessionsByMarkedIds = groupByKey(
+    sessions.filter(({ date }) => isDateInRange(date, range)),
+    ({ markedIds }) => markedIds,
+  );
+  for (const [markedIds, group] of sessionsByMarkedIds) {
+    for (const id of markedIds) {
+      (countsByStudentId.get(id) ?? addCounts(id)).marked += group.length;
     }
-    for (const studentId of markedIds) {
-      (countsByStudentId.get(studentId) ?? addCounts(studentId)).marked += 1;
-    }
-    for (const studentId of presentIds) {
-      (countsByStudentId.get(studentId) ?? addCounts(studentId)).present += 1;
+    for (const { presentIds } of group) {
+      for (const id of presentIds) {
+        (countsByStudentId.get(id) ?? addCounts(id)).present += 1;
+      }
     }
   }
   return countsByStudentId;
