@@ -13,6 +13,7 @@ export interface RootState extends Register {
 export type SliceName = keyof RootState;
 
 export interface SliceCodec<Slice> {
+  /** Throws on a `slice` that decodeSlice would reject at the next launch. */
   encodeSlice(slice: Slice): string;
   /** Throws when `json` is not a valid encoded slice. */
   decodeSlice(json: string): Slice;

@@ -1,10 +1,14 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
-import { excludeSessionKey } from '../../services/sessions/session-service';
+import {
+  excludeSessionKey,
+  removeStudentMarks,
+} from '../../services/sessions/session-service';
 import type { SessionDraft } from '../../types/entities';
 import {
   removeClass,
   removeDraft,
   removeSession,
+  removeStudent,
   upsertDraft,
   upsertSession,
 } from '../actions';
@@ -20,6 +24,9 @@ export default function draftsReducer(
   }
   if (removesDraft(action)) {
     return excludeSessionKey(drafts, action.payload);
+  }
+  if (removeStudent.match(action)) {
+    return removeStudentMarks(drafts, action.payload);
   }
   if (removeClass.match(action)) {
     return drafts.filter(({ classId }) => classId !== action.payload);

@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import {
   excludeSessionKey,
-  removeStudentMark,
+  removeStudentMarks,
 } from '../../services/sessions/session-service';
 import type { Session } from '../../types/entities';
 import {
@@ -22,12 +22,7 @@ export default function sessionsReducer(
     return excludeSessionKey(sessions, action.payload);
   }
   if (removeStudent.match(action)) {
-    const { id, classId } = action.payload;
-    return sessions
-      .map(session =>
-        session.classId === classId ? removeStudentMark(session, id) : session,
-      )
-      .filter(({ markedIds }) => markedIds.length > 0);
+    return removeStudentMarks(sessions, action.payload);
   }
   if (removeClass.match(action)) {
     return sessions.filter(({ classId }) => classId !== action.payload);

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
   idSchema,
@@ -10,21 +11,23 @@ import type { SliceCodec } from '../types';
 const PRESENT_CODE = 'P';
 const ABSENT_CODE = 'A';
 
-const encodedClassSchema = z.object({
-  classId: idSchema,
-  /** The distinct `markedIds` lists of the class. */
-  rosters: z.array(z.array(z.string())),
-  sessions: z.array(
-    z.object({
-      id: z.string(),
-      date: localDateSchema,
-      updatedAt: z.string(),
-      rosterIndex: z.number(),
-      /** One code for each id in `rosters[rosterIndex]`. */
-      marks: z.string().regex(/^[PA]*$/),
-    }),
-  ),
-});
+const encodedClassSchema = z.compile(
+  z.object({
+    classId: idSchema,
+    /** The distinct `markedIds` lists of the class. */
+    rosters: z.array(z.array(z.string())),
+    sessions: z.array(
+      z.object({
+        id: z.string(),
+        date: localDateSchema,
+        updatedAt: z.string(),
+        rosterIndex: z.number(),
+        /** One code for each id in `rosters[rosterIndex]`. */
+        marks: z.string().regex(/^[PA]*$/),
+      }),
+    ),
+  }),
+);
 
 type EncodedClass = z.infer<typeof encodedClassSchema>;
 
@@ -42,16 +45,28 @@ function encodeMarks({ markedIds, presentIds }: Session): string {
 
 function encodeClass(classId: string, sessions: Session[]): EncodedClass {
   const rosters: string[][] = [];
-  const encodedSessions = sessions.map(session => {
-    const { id, date, updatedAt, markedIds } = session;
-    let rosterIndex = rosters.findIndex(ids => areArraysEqual(ids, markedIds));
-    if (rosterIndex === -1) {
-      rosterIndex = rosters.length;
-      rosters.push(markedIds);
-    }
-    return { id, date, updatedAt, rosterIndex, marks: encodeMarks(session) };
+  const indexByRosterJson = new Map<string, number>();
+  // Memoized because loaded sessions share their `markedIds` arrays.
+  const getRosterIndex = weakMapMemoize((markedIds: string[]) => {
+    const json = JSON.stringify(markedIds);
+    const rosterIndex = indexByRosterJson.get(json) ?? rosters.length;
+    indexByRosterJson.set(json, rosterIndex);
+    rosters[rosterIndex] = markedIds;
+    return rosterIndex;
   });
-  return { classId, rosters, sessions: encodedSessions };
+
+  const encodedSessions = sessions.map(session => ({
+    id: session.id,
+    date: session.date,
+    updatedAt: session.updatedAt,
+    rosterIndex: getRosterIndex(session.markedIds),
+    marks: encodeMarks(session),
+  }));
+  return encodedClassSchema.parse({
+    classId,
+    rosters,
+    sessions: encodedSessions,
+  });
 }
 
 function decodeClass({ classId, rosters, sessions }: EncodedClass): Session[] {
@@ -71,30 +86,29 @@ function decodeClass({ classId, rosters, sessions }: EncodedClass): Session[] {
 
 /** Caches the JSON of each class, so a save encodes only the class that changed. */
 export function createSessionCodec(): SliceCodec<Session[]> {
-  const cache = new Map<string, CacheEntry>();
+  let cache = new Map<string, CacheEntry>();
 
-  function getClassJson(classId: string, sessions: Session[]): string {
+  function getCacheEntry(classId: string, sessions: Session[]): CacheEntry {
     const entry = cache.get(classId);
     if (entry && areArraysEqual(entry.sessions, sessions)) {
-      return entry.json;
+      return entry;
     }
-    const json = JSON.stringify(encodeClass(classId, sessions));
-    cache.set(classId, { sessions, json });
-    return json;
+    return { sessions, json: JSON.stringify(encodeClass(classId, sessions)) };
   }
 
   return {
     encodeSlice(sessions) {
-      const classJsons = Array.from(
-        groupByKey(sessions, session => session.classId),
-        ([classId, classSessions]) => getClassJson(classId, classSessions),
+      // Rebuilt on each call, which releases the entries of deleted classes.
+      cache = new Map(
+        Array.from(
+          groupByKey(sessions, session => session.classId),
+          ([classId, group]) => [classId, getCacheEntry(classId, group)],
+        ),
       );
-      return `[${classJsons.join(',')}]`;
+      return `[${Array.from(cache.values(), ({ json }) => json).join(',')}]`;
     },
 
-    decodeSlice(json) {
-      const encodedClasses = encodedClassSchema.array().parse(JSON.parse(json));
-      return encodedClasses.flatMap(decodeClass);
-    },
+    decodeSlice: json =>
+      encodedClassSchema.array().parse(JSON.parse(json)).flatMap(decodeClass),
   };
 }

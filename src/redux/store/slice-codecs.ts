@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   classGroupSchema,
   sessionDraftSchema,
@@ -11,9 +11,11 @@ import { createSessionCodec } from './session-codec';
 type SliceCodecs = { [Name in SliceName]: SliceCodec<RootState[Name]> };
 
 function createJsonCodec<Slice>(schema: z.ZodType<Slice>): SliceCodec<Slice> {
+  // Without z.compile, validation takes most of the start-up time.
+  const compiledSchema = z.compile(schema);
   return {
-    encodeSlice: slice => JSON.stringify(slice),
-    decodeSlice: json => schema.parse(JSON.parse(json)),
+    encodeSlice: slice => JSON.stringify(compiledSchema.parse(slice)),
+    decodeSlice: json => compiledSchema.parse(JSON.parse(json)),
   };
 }
 

@@ -57,12 +57,21 @@ function writeManifest(
   storage.setString(MANIFEST_KEY, JSON.stringify(manifest));
 }
 
-/** A corrupt manifest has no active slots, so that recovery can overwrite it. */
-function findActiveSlots(storage: KeyValueStorage): ActiveSlots {
+/**
+ * Only a write of every slice may replace a corrupt manifest. A partial write
+ * would clear the slots of the other slices.
+ */
+function readSlotsBeforeWrite(
+  storage: KeyValueStorage,
+  slices: JsonBySliceName,
+): ActiveSlots {
   const manifestJson = storage.getString(MANIFEST_KEY) ?? '';
   try {
     return parseManifest(manifestJson);
-  } catch {
+  } catch (error) {
+    if (slices.size < SLICE_NAMES.length) {
+      throw error;
+    }
     return {};
   }
 }
@@ -112,7 +121,7 @@ export function writeSlices(
     writeManifest(storage, {});
   }
 
-  const activeSlots = findActiveSlots(storage);
+  const activeSlots = readSlotsBeforeWrite(storage, slices);
   for (const [sliceName, json] of slices) {
     const inactiveSlot = activeSlots[sliceName] === 'a' ? 'b' : 'a';
     storage.setString(getSlotKey(sliceName, inactiveSlot), json);

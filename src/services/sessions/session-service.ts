@@ -1,8 +1,8 @@
 import type {
   Mark,
-  Session,
   SessionFields,
   SessionKey,
+  Student,
 } from '../../types/entities';
 
 export function hasSessionKey(record: SessionKey, key: SessionKey): boolean {
@@ -30,13 +30,21 @@ export function createMarkLookup(
   };
 }
 
-export function removeStudentMark(
-  session: Session,
-  studentId: string,
-): Session {
-  return {
-    ...session,
-    presentIds: session.presentIds.filter(id => id !== studentId),
-    markedIds: session.markedIds.filter(id => id !== studentId),
-  };
+/** Also removes each record in which `student` was the only one counted. */
+export function removeStudentMarks<Item extends SessionFields>(
+  records: readonly Item[],
+  student: Student,
+): Item[] {
+  const isOtherId = (id: string): boolean => id !== student.id;
+  return records.flatMap(record => {
+    if (
+      record.classId !== student.classId ||
+      !record.markedIds.includes(student.id)
+    ) {
+      return record;
+    }
+    const markedIds = record.markedIds.filter(isOtherId);
+    const presentIds = record.presentIds.filter(isOtherId);
+    return markedIds.length > 0 ? { ...record, presentIds, markedIds } : [];
+  });
 }

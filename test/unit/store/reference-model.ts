@@ -1,0 +1,90 @@
+/**
+ * The attendance rules of one class, written without any code from src/.
+ * Each student holds their own marks: 'present' or 'absent' by date.
+ */
+export class ReferenceModel {
+  students = [];
+
+  constructor(today) {
+    this.today = today;
+  }
+
+  listMarkedDates() {
+    const dates = this.students.flatMap(({ marks }) => [...marks.keys()]);
+    return [...new Set(dates)].sort();
+  }
+
+  /** The students that the marking screen lists for `date`. */
+  listStudents(date) {
+    return this.students.filter(
+      ({ marks, withdrawalDate }) =>
+        marks.has(date) || !withdrawalDate || date < withdrawalDate,
+    );
+  }
+
+  listCounts() {
+    return this.students.map(({ id, marks }) => ({
+      id,
+      present: [...marks.values()].filter(mark => mark === 'present').length,
+      marked: marks.size,
+    }));
+  }
+
+  addStudent(id) {
+    this.students.push({
+      id,
+      joinDate: this.today,
+      isAddedSinceTodaysSave: true,
+      marks: new Map(),
+    });
+  }
+
+  deleteStudent(student) {
+    this.students = this.students.filter(other => other !== student);
+  }
+
+  setHasLeft(student, hasLeft) {
+    student.withdrawalDate = hasLeft
+      ? (student.withdrawalDate ?? this.today)
+      : undefined;
+  }
+
+  getInitialMark(student, date, markedDates) {
+    if (markedDates.includes(date)) {
+      const isCounted = date === this.today && student.isAddedSinceTodaysSave;
+      return student.marks.get(date) ?? (isCounted ? 'absent' : 'notCounted');
+    }
+    const isLateJoiner =
+      student.joinDate > date && student.marks.size < markedDates.length;
+    return isLateJoiner ? 'notCounted' : 'absent';
+  }
+
+  /** Applies `gestures[index]` to each listed student, then All present if chosen. */
+  markDate(date, { gestures, pressesAllPresent }) {
+    const markedDates = this.listMarkedDates();
+    this.listStudents(date).forEach((student, index) => {
+      let mark = this.getInitialMark(student, date, markedDates);
+      if (gestures[index] === 'tap') {
+        mark = mark === 'present' ? 'absent' : 'present';
+      } else if (gestures[index] === 'longPress') {
+        mark = mark === 'notCounted' ? 'absent' : 'notCounted';
+      }
+      const isExempt = mark === 'notCounted' && markedDates.includes(date);
+      if (pressesAllPresent && !isExempt) {
+        mark = 'present';
+      }
+
+      if (mark === 'notCounted') {
+        student.marks.delete(date);
+      } else {
+        student.marks.set(date, mark);
+      }
+    });
+
+    if (date === this.today) {
+      for (const student of this.students) {
+        student.isAddedSinceTodaysSave = false;
+      }
+    }
+  }
+}
