@@ -1,6 +1,6 @@
-import { useEffect, type JSX } from 'react';
+import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { ThemedText } from '../../components';
 import { useAnimationDuration } from '../../hooks/useAnimationDuration';
@@ -11,13 +11,14 @@ import {
   getAttendanceTone,
 } from '../../services/sessions/statistics-service';
 import { formatDayFraction } from '../../services/students/student-format-service';
-import { MAX_FIXED_FONT_SCALE, TONE_COLORS } from '../../themes';
+import { MAX_FIXED_FONT_SCALE, SPACING, TONE_COLORS } from '../../themes';
 import type { AttendanceCounts } from '../../types/entities';
 
 const DIAMETER = 144;
 const STROKE_WIDTH = 12;
 const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const FILL_KEYFRAMES = { from: { strokeDashoffset: CIRCUMFERENCE } };
 const CIRCLE_PROPS = {
   cx: DIAMETER / 2,
   cy: DIAMETER / 2,
@@ -36,17 +37,11 @@ export default function AttendanceRing({
   counts,
 }: AttendanceRingProps): JSX.Element {
   const palette = usePalette();
-  const duration = useAnimationDuration();
+  const animationDuration = useAnimationDuration();
   const { fontScale } = useWindowDimensions();
   const size = DIAMETER * Math.min(fontScale, MAX_FIXED_FONT_SCALE);
   const { accent, surface } = TONE_COLORS[getAttendanceTone(counts)];
   const percent = calculatePercent(counts) ?? 0;
-  const dashOffset = useSharedValue(CIRCUMFERENCE);
-
-  useEffect(() => {
-    const gapLength = CIRCUMFERENCE * (1 - percent / 100);
-    dashOffset.set(withTiming(gapLength, { duration }));
-  }, [dashOffset, duration, percent]);
 
   return (
     <View accessible style={[styles.ring, { width: size, height: size }]}>
@@ -59,7 +54,11 @@ export default function AttendanceRing({
               stroke={palette[accent]}
               strokeLinecap="round"
               strokeDasharray={CIRCUMFERENCE}
-              strokeDashoffset={dashOffset}
+              strokeDashoffset={CIRCUMFERENCE * (1 - percent / 100)}
+              animatedProps={{
+                animationName: FILL_KEYFRAMES,
+                animationDuration,
+              }}
             />
           )}
         </Svg>
@@ -82,7 +81,12 @@ export default function AttendanceRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    alignSelf: 'center',
+    marginVertical: SPACING.xs,
+  },
   // An SVG circle starts at its rightmost point, and the arc starts at the top.
   drawing: { ...StyleSheet.absoluteFill, transform: [{ rotate: '-90deg' }] },
 });
