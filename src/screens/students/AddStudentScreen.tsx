@@ -1,9 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Users from 'lucide-react-native/icons/users';
 import { useRef, useState, type JSX } from 'react';
 import type { TextInput } from 'react-native';
 import {
-  Banner,
   DiscardModal,
   PillButton,
   ScreenContainer,
@@ -12,11 +10,7 @@ import {
   ScreenScrollView,
   StatusMessage,
 } from '../../components';
-import {
-  CLASS_FULL_MESSAGE,
-  MAX_STUDENTS_PER_CLASS,
-} from '../../constants/limits';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { MAX_STUDENTS_PER_CLASS } from '../../constants/limits';
 import { useMutation } from '../../hooks/useMutation';
 import { useClassGroup } from '../../hooks/useRecord';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -26,9 +20,9 @@ import { incrementRollNumber } from '../../services/students/roster-service';
 import { SPACING } from '../../themes';
 import type { StudentFields } from '../../types/entities';
 import type { ScreenProps } from '../../types/routes';
-import { waitForPaint } from '../../utils/frame-utils';
 import { formatCount } from '../../utils/text-utils';
 import { showToast } from '../../utils/toast-utils';
+import ClassFullState from './ClassFullState';
 import DuplicateStudentModal from './DuplicateStudentModal';
 import StudentInputs from './StudentInputs';
 import { useStudentForm } from './useStudentForm';
@@ -42,40 +36,47 @@ export default function AddStudentScreen({
   const studentCount = useStoreSelector(state =>
     selectEnrolledCount(state, classId),
   );
-  const isFull = useStoreSelector(
+  const isAtLimit = useStoreSelector(
     state => selectRoster(state, classId).length >= MAX_STUDENTS_PER_CLASS,
   );
   const { form, duplicatePrompt, submitForm } = useStudentForm(classId);
   const { discardPrompt, commitAndExit } = useUnsavedChanges(form.hasChanges);
-  const { runTask } = useExclusiveTask();
   const runMutation = useMutation();
-  const [lastAddedName, setLastAddedName] = useState<string | null>(null);
+  const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const nameInput = useRef<TextInput>(null);
+  const isEverythingSaved = addedMessage !== null && !form.hasChanges;
+  // The roster includes a pending write, and the form must outlast its failure.
+  const isFull = isAtLimit && !form.hasChanges;
 
-  function saveAndContinue(fields: StudentFields): void {
-    runTask(async () => {
-      await runMutation(createStudents(classId, [fields]), () => {
-        form.resetForm({
-          name: '',
-          rollNo: incrementRollNumber(fields.rollNo) ?? '',
-        });
-        setLastAddedName(fields.name);
-        nameInput.current?.focus();
+  function saveAndContinue(fields: StudentFields): Promise<boolean> {
+    return runMutation(createStudents(classId, [fields]), () => {
+      form.resetForm({
+        name: '',
+        rollNo: incrementRollNumber(fields.rollNo) ?? '',
       });
-      // Until the reset renders, a second tap would submit the same fields.
-      await waitForPaint();
+      setAddedMessage(
+        `Added ${fields.name} · ${formatCount(studentCount + 1, 'student')} in this class`,
+      );
+      nameInput.current?.focus();
     });
   }
 
-  function saveAndExit(fields: StudentFields): void {
-    commitAndExit(createStudents(classId, [fields]), () => {
+  function saveAndExit(fields: StudentFields): Promise<void> {
+    return commitAndExit(createStudents(classId, [fields]), () => {
       navigation.goBack();
       showToast({ message: `Added ${fields.name}` });
     });
   }
 
+  function handleAddAnother(): void {
+    if (isEverythingSaved) {
+      nameInput.current?.focus();
+    } else {
+      submitForm(saveAndContinue);
+    }
+  }
+
   function handleSave(): void {
-    const isEverythingSaved = lastAddedName !== null && !form.hasChanges;
     if (isEverythingSaved) {
       navigation.goBack();
     } else {
@@ -87,37 +88,33 @@ export default function AddStudentScreen({
     <ScreenContainer>
       <ScreenHeader title="Add student" subtitle={classGroup.name} />
       <ScreenScrollView gap={SPACING.lg}>
-        {isFull ? (
-          <Banner
-            icon={Users}
-            tone="warning"
-            message={`${CLASS_FULL_MESSAGE}. Delete a student or create another class.`}
-          />
-        ) : (
+        {!isFull && (
           <StudentInputs
             autoFocus
             form={form}
             nameInputRef={nameInput}
-            onSubmit={() => submitForm(saveAndContinue)}
+            onSubmit={handleAddAnother}
           />
         )}
-        {lastAddedName !== null && (
+        {addedMessage !== null && (
           <StatusMessage
             icon={CircleCheck}
             tone="success"
-            message={`Added ${lastAddedName} · ${formatCount(studentCount, 'student')} in this class`}
+            message={addedMessage}
           />
         )}
+        {isFull && <ClassFullState onClose={() => navigation.goBack()} />}
       </ScreenScrollView>
-      <ScreenFooter>
-        <PillButton
-          variant="secondary"
-          label="Save and add another"
-          isDisabled={isFull}
-          onPress={() => submitForm(saveAndContinue)}
-        />
-        <PillButton label="Save" isDisabled={isFull} onPress={handleSave} />
-      </ScreenFooter>
+      {!isFull && (
+        <ScreenFooter>
+          <PillButton
+            variant="secondary"
+            label="Save and add another"
+            onPress={handleAddAnother}
+          />
+          <PillButton label="Save" onPress={handleSave} />
+        </ScreenFooter>
+      )}
       {duplicatePrompt && (
         <DuplicateStudentModal {...duplicatePrompt} confirmLabel="Add anyway" />
       )}

@@ -1,8 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type JSX } from 'react';
 import {
   Card,
-  ConfirmModal,
   DiscardModal,
   PillButton,
   ScreenContainer,
@@ -12,22 +10,16 @@ import {
   SwitchRow,
   TextButton,
 } from '../../components';
-import { useClassGroup, useStudent } from '../../hooks/useRecord';
-import { useStoreSelector } from '../../hooks/useStore';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
-import {
-  deleteStudent,
-  selectCountsByStudentId,
-  updateStudent,
-} from '../../redux';
-import { getStudentCounts } from '../../services/sessions/statistics-service';
+import { deleteStudent, updateStudent } from '../../redux';
 import { isEnrolled } from '../../services/students/roster-service';
 import { SPACING } from '../../themes';
 import type { ScreenProps } from '../../types/routes';
-import { formatCount } from '../../utils/text-utils';
 import { showToast } from '../../utils/toast-utils';
+import DeleteStudentModal from './DeleteStudentModal';
 import DuplicateStudentModal from './DuplicateStudentModal';
 import StudentInputs from './StudentInputs';
+import { useStudentDetails } from './useStudentDetails';
 import { useStudentForm } from './useStudentForm';
 
 // Edit Student and the Student Detail screen that opened it.
@@ -37,13 +29,8 @@ export default function EditStudentScreen({
   navigation,
   route,
 }: ScreenProps<'EditStudent'>): JSX.Element {
-  const student = useStudent(route.params.studentId);
-  const classGroup = useClassGroup(student.classId);
-  const { marked } = useStoreSelector(state =>
-    getStudentCounts(
-      selectCountsByStudentId(state, student.classId),
-      student.id,
-    ),
+  const { student, classGroup, counts } = useStudentDetails(
+    route.params.studentId,
   );
   const { form, duplicatePrompt, submitForm } = useStudentForm(
     student.classId,
@@ -92,12 +79,9 @@ export default function EditStudentScreen({
         <PillButton label="Save" onPress={handleSave} />
       </ScreenFooter>
       {isDeleteOpen && (
-        <ConfirmModal
-          isDestructive
-          icon={Trash}
-          title={`Delete ${student.name}?`}
-          message={`This removes the student and their marks for ${formatCount(marked, 'day')}. It can't be undone.`}
-          confirmLabel="Delete"
+        <DeleteStudentModal
+          student={student}
+          markedCount={counts.marked}
           onConfirm={handleDelete}
           onClose={() => setIsDeleteOpen(false)}
         />
