@@ -1,16 +1,39 @@
 import { useMemo } from 'react';
+import { createSearch, isBlankQuery } from '../services/search/search-service';
+import type { MatchSpan } from '../services/search/types';
 import type { Student } from '../types/entities';
+
+interface StudentMatches {
+  matchedStudents: Student[];
+  spansByStudentId: ReadonlyMap<string, readonly MatchSpan[]>;
+}
+
+/** The result of useStudentSearch, with the spans to highlight. */
+export function useStudentMatches(
+  students: Student[],
+  query: string,
+): StudentMatches {
+  const searchStudents = useMemo(
+    () => createSearch(students, ({ rollNo, name }) => ({ rollNo, name })),
+    [students],
+  );
+  return useMemo(() => {
+    const matches = searchStudents(query);
+    return {
+      matchedStudents: isBlankQuery(query)
+        ? students
+        : matches.map(({ item }) => item),
+      spansByStudentId: new Map(
+        matches.map(({ item, spans }) => [item.id, spans]),
+      ),
+    };
+  }, [searchStudents, students, query]);
+}
 
 /** The students that match `query`, best first. A blank query returns `students`. */
 export function useStudentSearch(
   students: Student[],
   query: string,
 ): Student[] {
-  return useMemo(
-    () =>
-      students.filter(({ name }) =>
-        name.toLowerCase().includes(query.trim().toLowerCase()),
-      ),
-    [students, query],
-  );
+  return useStudentMatches(students, query).matchedStudents;
 }

@@ -1,4 +1,5 @@
 export * from './selectors/classSelectors';
+export * from './selectors/searchSelectors';
 export * from './selectors/sessionSelectors';
 export * from './selectors/settingsSelectors';
 export * from './selectors/studentSelectors';
