@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { JSX } from 'react';
+import { MAX_QUERY_LENGTH } from '../../services/search/search-service';
 import IconButton from '../buttons/IconButton';
 import ThemedIcon from '../icons/ThemedIcon';
 import InputBox from './InputBox';
@@ -26,6 +27,7 @@ export default function SearchField({
       value={query}
       onChangeText={onChangeQuery}
       autoFocus={autoFocus}
+      maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       enterKeyHint="search"
       leading={<ThemedIcon icon={Search} color="textSecondary" size={20} />}

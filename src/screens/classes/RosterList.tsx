@@ -15,8 +15,9 @@ import {
 } from '../../components';
 import { BELOW_TARGET_LABEL, TARGET_PERCENT } from '../../constants/thresholds';
 import { useStoreSelector } from '../../hooks/useStore';
-import { useStudentSearch } from '../../hooks/useStudentSearch';
+import { useStudentMatches } from '../../hooks/useStudentSearch';
 import { selectCountsByStudentId, selectRoster } from '../../redux';
+import { isBlankQuery } from '../../services/search/search-service';
 import {
   getStudentCounts,
   isBelowTarget,
@@ -47,18 +48,20 @@ export default function RosterList({
 
   // A search covers the whole class, and hides the overview and the filter so
   // that its results are above the keyboard.
-  const isSearching = query !== '';
-  const matches = useStudentSearch(roster, query);
-  const withdrawnMatches = matches.filter(student => !isEnrolled(student));
-  const belowTargetStudents = roster.filter(
-    student =>
-      isEnrolled(student) &&
-      isBelowTarget(getStudentCounts(counts, student.id)),
+  const isSearching = !isBlankQuery(query);
+  const { matchedStudents, spansByStudentId } = useStudentMatches(
+    roster,
+    query,
   );
-  const visibleStudents =
-    filter === 'belowTarget' && !isSearching
+  const enrolledStudents = roster.filter(isEnrolled);
+  const withdrawnStudents = roster.filter(student => !isEnrolled(student));
+  const belowTargetStudents = enrolledStudents.filter(student =>
+    isBelowTarget(getStudentCounts(counts, student.id)),
+  );
+  const filteredStudents =
+    filter === 'belowTarget'
       ? belowTargetStudents
-      : [...matches.filter(isEnrolled), ...withdrawnMatches];
+      : [...enrolledStudents, ...withdrawnStudents];
 
   const header = (
     <View style={styles.header}>
@@ -79,7 +82,7 @@ export default function RosterList({
             options={[
               {
                 value: 'all',
-                label: `All ${roster.filter(isEnrolled).length}`,
+                label: `All ${enrolledStudents.length}`,
               },
               { value: 'belowTarget', label: BELOW_TARGET_LABEL },
             ]}
@@ -103,16 +106,17 @@ export default function RosterList({
 
   return (
     <ScreenList
-      data={visibleStudents}
+      data={isSearching ? matchedStudents : filteredStudents}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <>
-          {item === withdrawnMatches[0] && (
+          {!isSearching && item === withdrawnStudents[0] && (
             <SectionLabel style={styles.sectionLabel}>Left</SectionLabel>
           )}
           <StudentListItem
             student={item}
             counts={getStudentCounts(counts, item.id)}
+            spans={spansByStudentId.get(item.id)}
             onPress={openStudent}
           />
         </>

@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import {
+  getControl,
+  getVisibleText,
+  pressButton,
+} from '../../dev/browser/page-actions';
+import { test } from '../../dev/browser/preview-test';
+
+const SEARCH_FIELD = 'Class, name or roll no.';
+
+test('typing starts at once, one tap opens a result, and back keeps the query', async ({
+  page,
+}) => {
+  await page.goto('/?sample');
+  await pressButton(page, 'Search classes and students');
+  await expect(getControl(page, 'textbox', SEARCH_FIELD)).toBeFocused();
+  await page.keyboard.type('muller kwmae');
+  await pressButton(page, /^Kwame Müller, Chemistry 12A/);
+  await expect(getControl(page, 'button', 'Edit student')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getControl(page, 'textbox', SEARCH_FIELD)).toHaveValue(
+    'muller kwmae',
+  );
+});
+
+test('a keystroke scrolls a long result list to the top', async ({ page }) => {
+  await page.goto('/?sample=typical');
+  await pressButton(page, 'Search classes and students');
+  await page.keyboard.type('a');
+  const heading = getVisibleText(page, /^Students · \d+$/);
+  await getVisibleText(page, /^Classes · \d+$/).hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(heading).toBeHidden();
+  await page.keyboard.type('n');
+  await expect(heading).toBeInViewport();
+});
