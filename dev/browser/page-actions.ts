@@ -61,3 +61,7 @@ export async function createClass(
   await enterText(page, 'Class name', className);
   await pressButton(page, 'Save');
 }
+
+export function getStudentToggle(page: Page, rollNo: number): Locator {
+  return getControl(page, 'checkbox', new RegExp(`, Roll ${rollNo},`));
+}

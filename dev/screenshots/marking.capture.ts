@@ -1,15 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
 import {
   enterText,
   getControl,
+  getStudentToggle,
   longPressControl,
   pressButton,
 } from '../browser/page-actions';
 import { test } from './capture-test';
-
-function getStudentToggle(page: Page, rollNo: number): Locator {
-  return getControl(page, 'checkbox', new RegExp(`, Roll ${rollNo},`));
-}
 
 test('new day @tablet', async ({ page, captureScreen }) => {
   await page.goto('/?sample');
