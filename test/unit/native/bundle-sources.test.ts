@@ -8,7 +8,7 @@ test.each([
   ['test/fakes/fake-storage.ts', true],
   ['node_modules/react-native-web/dist/index.js', true],
   ['node_modules/other/node_modules/react-native-web/index.js', true],
-  ['src/native/storage.ts', false],
+  ['src/native/key-value-store.ts', false],
   ['node_modules/other/dev/index.js', false],
   ['node_modules/react-native-webview/index.js', false],
 ])('path=%s has isForbidden=%s', (path, isForbidden) => {

@@ -1,6 +1,6 @@
 import { nativeModules } from '../../fakes/fake-native-modules';
 import { createMMKV } from 'react-native-mmkv';
-import { createStorage } from '../../../src/native/storage';
+import { createStorage } from '../../../src/native/key-value-store';
 
 // Under Jest, createMMKV returns the library's own in-memory instance.
 jest.mock('react-native-mmkv', () => ({
