@@ -4,6 +4,14 @@ import type { FileSystem, PickedFile } from '../../types/adapters';
 
 export class FileSizeError extends Error {}
 
+export function assertFileSize(byteCount: number, maxMegabytes: number): void {
+  if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw new FileSizeError(
+      `byteCount=${byteCount} exceeds maxMegabytes=${maxMegabytes}`,
+    );
+  }
+}
+
 /**
  * Reads the cached copy of `file` and then deletes it. Throws FileSizeError,
  * without reading, when the copy exceeds `maxMegabytes`.
@@ -14,14 +22,11 @@ export async function readPickedFile(
   maxMegabytes: number,
 ): Promise<Uint8Array> {
   try {
-    const byteCount = await fileSystem.getFileSize(file.path);
-    if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
-      throw new FileSizeError(
-        `byteCount=${byteCount} exceeds maxMegabytes=${maxMegabytes}`,
-      );
-    }
+    assertFileSize(await fileSystem.getFileSize(file.path), maxMegabytes);
     return fromBase64(await fileSystem.readBase64(file.path));
   } finally {
-    await fileSystem.deletePath(file.directory);
+    await fileSystem.deletePath(file.directory).catch(() => {
+      // A failed cleanup must not replace the result or the error of the read.
+    });
   }
 }

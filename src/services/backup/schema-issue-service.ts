@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+
+export const WRONG_FORMAT_MESSAGE =
+  'This is a different kind of file. Look for one named "Rolltick backup" with a date.';
+
+const WRONG_VERSION_MESSAGE =
+  'This backup is from a different version of Rolltick. Update the app and try again.';
+
+const FIELD_LABELS: Record<PropertyKey, string> = {
+  exportedAt: 'date',
+  classes: 'list of classes',
+  students: 'list of students',
+  sessions: 'list of days',
+  id: 'ID',
+  classId: 'class',
+  name: 'name',
+  note: 'note',
+  archived: 'archive status',
+  rollNo: 'roll number',
+  order: 'position',
+  withdrawalDate: 'leaving date',
+  date: 'date',
+  presentIds: 'list of present students',
+  markedIds: 'list of marked students',
+  createdAt: 'creation date',
+  updatedAt: 'edit date',
+};
+
+/** `subject` names the invalid value for the user, as in "student 3 in this file". */
+export function describeSchemaIssue(
+  issue: z.core.$ZodIssue,
+  subject: string,
+): string {
+  const fieldName = issue.path.at(0);
+  if (fieldName === undefined) {
+    return `The details of ${subject} are missing.`;
+  }
+  const problem =
+    issue.code === 'too_big'
+      ? `too long (max ${issue.maximum} characters)`
+      : 'missing or not valid';
+  return `The ${FIELD_LABELS[fieldName]} of ${subject} is ${problem}.`;
+}
+
+export function describeEnvelopeIssue(issue: z.core.$ZodIssue): string {
+  switch (issue.path.at(0)) {
+    case undefined:
+    case 'format':
+      return WRONG_FORMAT_MESSAGE;
+    case 'version':
+      return WRONG_VERSION_MESSAGE;
+    default:
+      return describeSchemaIssue(issue, 'this backup');
+  }
+}
