@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import {
+  getControl,
+  getVisibleText,
+  openClass,
+  pickFile,
+  pressButton,
+} from '../../dev/browser/page-actions';
+import { test } from '../../dev/browser/preview-test';
+
+test('a saved backup restores into empty storage with the same percentages', async ({
+  page,
+}) => {
+  const firstStudentRow = getControl(page, 'button', /Roll 1\b.*%/);
+  await page.goto('/?sample');
+  await openClass(page, 'Physics 11B');
+  const expectedText = await firstStudentRow.textContent();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Back up data');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Save to a file'),
+  ]);
+  const content = readFileSync(await download.path());
+
+  await page.goto('/');
+  await pickFile(
+    page,
+    'Restore from a backup',
+    download.suggestedFilename(),
+    content,
+  );
+  await pressButton(page, 'Replace');
+  await expect(getVisibleText(page, 'Backup restored')).toBeVisible();
+  await page.reload();
+  await openClass(page, 'Physics 11B');
+  await expect(firstStudentRow).toHaveText(expectedText);
+});
