@@ -1,0 +1,77 @@
+import type { TableRow } from '../import-types';
+import {
+  countFilledCells,
+  getCell,
+  getFirstValue,
+  isMajority,
+} from '../table-utils';
+import {
+  isNameMatch,
+  matchHeader,
+  type HeaderMatch,
+} from './header-match-service';
+
+const SEARCH_ROW_COUNT = 50;
+const NEIGHBOR_DISTANCE = 3;
+const SCORES = { exactName: 3, partialName: 2, exactId: 1, secondMatch: 2 };
+const MAX_SCORE = SCORES.exactName + SCORES.secondMatch;
+
+/** Omits a match that the nearby rows share, such as the role "Student". */
+function matchRow(rows: TableRow[], rowIndex: number): HeaderMatch[] {
+  const neighbors = [
+    ...rows.slice(Math.max(0, rowIndex - NEIGHBOR_DISTANCE), rowIndex),
+    ...rows.slice(rowIndex + 1, rowIndex + 1 + NEIGHBOR_DISTANCE),
+  ];
+  return rows[rowIndex].cells.flatMap((cell, column) => {
+    const match = matchHeader(cell);
+    const hasSameKind = (row: TableRow): boolean =>
+      matchHeader(getCell(row, column))?.kind === match?.kind;
+    return match && !isMajority(neighbors, hasSameKind) ? match : [];
+  });
+}
+
+/** Counts the earlier rows that are too wide for a title and have no label. */
+function countDataRowsAbove(rows: TableRow[], rowIndex: number): number {
+  const cellCount = countFilledCells(rows[rowIndex]);
+  return rows
+    .slice(0, rowIndex)
+    .filter(row => countFilledCells(row) >= cellCount)
+    .map(getFirstValue)
+    .filter(text => !text.includes(':') && !matchHeader(text)).length;
+}
+
+/** Zero for a row that is not a header. */
+function scoreRow(rows: TableRow[], rowIndex: number): number {
+  const matches = matchRow(rows, rowIndex);
+  const hasSecondMatch = matches.length > 1;
+  const cellScores = matches.map(match => {
+    if (match.isExact) {
+      return isNameMatch(match) ? SCORES.exactName : SCORES.exactId;
+    }
+    return isNameMatch(match) && hasSecondMatch ? SCORES.partialName : 0;
+  });
+  const score = Math.max(0, ...cellScores);
+  // Otherwise a footer or a student's name could hide the students above it.
+  const maxDataRowsAbove = matches.some(match => match.isExact)
+    ? rows.length - rowIndex + 1
+    : 0;
+  if (score === 0 || countDataRowsAbove(rows, rowIndex) > maxDataRowsAbove) {
+    return 0;
+  }
+  return hasSecondMatch ? score + SCORES.secondMatch : score;
+}
+
+/** The first row with the strongest evidence of being a header. */
+export function findMainRowIndex(rows: TableRow[]): number | null {
+  const endIndex = Math.min(rows.length, SEARCH_ROW_COUNT);
+  let bestIndex: number | null = null;
+  let bestScore = 0;
+  for (let index = 0; index < endIndex && bestScore < MAX_SCORE; index += 1) {
+    const score = scoreRow(rows, index);
+    if (score > bestScore) {
+      bestIndex = index;
+      bestScore = score;
+    }
+  }
+  return bestIndex;
+}

@@ -1,0 +1,94 @@
+/**
+ * Comma-separated headers for each kind of column. Matching ignores case,
+ * accents, spacing, punctuation, STOP_WORDS and STUDENT_WORDS, so "name" also
+ * covers "Name of the Student" and "STUDENT_NAME".
+ */
+export const HEADER_SYNONYMS = {
+  fullName: `
+    full name, full names, complete name, display name, sortable name,
+    last first, first last, last first middle, last first mi,
+    first and last name, last name first name, first name last name,
+    name and surname, surname and name, surname forename, surname first name,
+    nom complet, nom et prénom, nom et prénoms, noms et prénoms, prénom et nom,
+    vollständiger name, name vorname, vorname name, nachname vorname,
+    vorname nachname, vor und nachname,
+    nombre completo, nombre y apellido, nombre y apellidos, nombres y apellidos,
+    apellido y nombre, apellidos y nombre, apellidos y nombres,
+    nome completo, nome e cognome, cognome e nome, nominativo, volledige naam,
+    imię i nazwisko, nazwisko i imię, jméno a příjmení, příjmení a jméno,
+    nume și prenume, ad soyad, adı soyadı, ονοματεπώνυμο,
+    фио, піб, фамилия имя, фамилия имя отчество,
+    पूरा नाम, الاسم الكامل, الاسم الثلاثي, الاسم الرباعي, الاسم واللقب`,
+
+  // A whole name or, beside a first or last name column, the other part.
+  name: `
+    name, names, nom, noms, namen, nombre, nombres, nome, naam, namn, navn,
+    nimi, név, nume, isim, nama, jméno, meno, ime, όνομα, имя, ім'я, име,
+    नाम, नाव, اسم, الاسم, أسماء`,
+
+  firstName: `
+    first name, first names, first, name first, fname, given name, given names,
+    given, forename, forenames, christian name,
+    prénom, prénoms, vorname, vornamen, rufname, primer nombre, primeiro nome,
+    nome próprio, voornaam, roepnaam,
+    förnamn, fornavn, etunimi, imię, imiona, keresztnév, prenume, ad, adı,
+    पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
+
+  middleName: `
+    middle name, middle names, middle, mname, middle initial, mi, other names,
+    name middle, deuxième prénom, zweiter vorname, zweitname, segundo nombre,
+    secondo nome, nome do meio, tussenvoegsel, voorvoegsel, mellannamn,
+    mellomnavn, drugie imię, отчество, по батькові, मध्य नाम, الاسم الأوسط`,
+
+  lastName: `
+    last name, last names, last, name last, lname, surname, surnames,
+    family name, second name,
+    nom de famille, nachname, familienname, zuname, apellido,
+    apellidos, primer apellido, apellido 1, apellido paterno, cognome, cognoms,
+    sobrenome, apelido, último nome, achternaam, familienaam, efternamn,
+    efternavn, etternavn, sukunimi, nazwisko, příjmení, priezvisko, prezime,
+    vezetéknév, soyad, soyadı, επώνυμο, фамилия, прізвище,
+    उपनाम, कुलनाम, अंतिम नाम, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب`,
+
+  secondLastName: 'segundo apellido, apellido 2, apellido materno',
+
+  roll: `
+    roll, roll no, roll nos, roll number, roll num, roll id, rno, class roll,
+    class roll no, class no, class number, número de lista, no de lista,
+    número de chamada, nr w dzienniku, numer w dzienniku,
+    रोल, रोल नंबर, रोल नम्बर, रोल नं, रोल संख्या, अनुक्रमांक, رقم الجلوس`,
+
+  studentId: `
+    sis id, sis user id, org defined id, id number, identifier, sid, upn, usn,
+    prn, lrn, admission no, admission number, admission id, adm no, admn no,
+    adno, enrollment, enrollment no, enrollment number, enrollment id,
+    enrolment, enrolment no, enrolment number, enrolment id, enroll no,
+    registration no, registration number, registration id, register no,
+    register number, reg no, regd no, regn no, reg number, reg id, index no,
+    index number, matric no, matric number, matriculation number, gr no,
+    hall ticket no, hall ticket number, university id, matricule, ine,
+    matrikelnummer, matrikelnr, matrícula, matricola, expediente, legajo, nia,
+    stamnummer, nr albumu, numer albumu, nr indeksu, numer indeksu, okul no,
+    αριθμός μητρώου, номер зачетной книжки, प्रवेश संख्या, प्रवेश क्रमांक,
+    नामांकन संख्या, पंजीकरण संख्या, رقم القيد, رقم التسجيل, الرقم الجامعي,
+    الرقم الأكاديمي`,
+
+  id: `
+    id, id no, uid, user id, code, identifiant, kennung, código, codice,
+    identificador, الكود, كود`,
+
+  number: `
+    number, no, num, nr, numéro, nummer, numer, numara, numarası, číslo,
+    номер, संख्या, رقم, الرقم`,
+
+  serial: `
+    serial, serial no, serial number, sno, sn, sl, sl no, si no, sr, sr no,
+    index, row, seq, lfd nr, no d'ordre, no de orden, lp, nr crt, sıra no,
+    no п/п, क्रमांक, क्रम, क्र, क्र सं, क्रम संख्या, م, ت, مسلسل, التسلسل,
+    الرقم التسلسلي`,
+
+  role: `
+    role, roles, user role, course role, role name, user type, member type,
+    enrollment type, rolle, rollen, rol, ruolo, papel, função, rola, роль,
+    भूमिका, الدور`,
+};

@@ -1,0 +1,99 @@
+import {
+  createAlternation,
+  hasDigit,
+  hasLetter,
+  parsePhrases,
+  splitWords,
+} from '../cell-utils';
+import {
+  AMBIGUOUS_ROLES,
+  GENERATED_ACCOUNT_NAMES,
+  HEADING_WORDS,
+  LABEL_CONNECTORS,
+  LABEL_PHRASES,
+  LABEL_PREFIXES,
+  LABEL_QUALIFIERS,
+  LABEL_SUFFIXES,
+  LABEL_WORDS,
+  NON_STUDENT_ROLES,
+} from './non-student-labels';
+
+export const LABEL_REASON = 'Not a student';
+
+export interface RowTexts {
+  name: string;
+  rollNo: string;
+  role: string;
+  /** The cell of the serial number column, where a footer often starts. */
+  serial: string;
+}
+
+const roleWords = new Set(
+  parsePhrases(`${NON_STUDENT_ROLES},${AMBIGUOUS_ROLES}`),
+);
+const labelWords = new Set(parsePhrases(`${NON_STUDENT_ROLES},${LABEL_WORDS}`));
+const labelQualifiers = new Set(parsePhrases(LABEL_QUALIFIERS));
+const labelConnectors = new Set(parsePhrases(LABEL_CONNECTORS));
+const labelPattern = new RegExp(
+  [
+    `^${createAlternation(LABEL_PHRASES)}$`,
+    `^${createAlternation(LABEL_PREFIXES)}( |$)`,
+    ` ${createAlternation(LABEL_SUFFIXES)}$`,
+    `^${createAlternation(HEADING_WORDS)} (\\d|([ivx]+|.)( .)?$)`,
+    '^page \\d',
+  ].join('|'),
+);
+
+function isLabel(text: string): boolean {
+  const words = splitWords(text);
+  const hasOnlyLabelWords =
+    words.some(word => labelWords.has(word)) &&
+    words.every(
+      (word, index) =>
+        labelWords.has(word) ||
+        (index > 0 && labelConnectors.has(word)) ||
+        labelQualifiers.has(word) ||
+        hasDigit(word),
+    );
+  return (
+    hasOnlyLabelWords ||
+    /:( |$)/.test(text) ||
+    labelPattern.test(words.join(' '))
+  );
+}
+
+function isLabelRow(
+  { name, rollNo, serial }: RowTexts,
+  studentCount: number,
+): boolean {
+  if (name.endsWith(':') || GENERATED_ACCOUNT_NAMES.includes(name)) {
+    return true;
+  }
+  // Beside a name, a text with a digit is an ID, such as "STAFF-001".
+  const isLabelCell = (text: string): boolean =>
+    hasLetter(text) && !(name && hasDigit(text)) && isLabel(text);
+  if ([rollNo, serial].some(isLabelCell)) {
+    return true;
+  }
+  // In "Total, 30", the roll number column holds the count.
+  const hasRollNumber = hasDigit(rollNo) && rollNo !== String(studentCount);
+  return !hasRollNumber && isLabel(name);
+}
+
+/** Null for a student. `studentCount` is the number of students above the row. */
+export function getNonStudentReason(
+  texts: RowTexts,
+  studentCount: number,
+): string | null {
+  const { name, role } = texts;
+  if (isLabelRow(texts, studentCount)) {
+    return LABEL_REASON;
+  }
+  if (name && !hasLetter(name)) {
+    return 'Name has no letters';
+  }
+  const words = role ? splitWords(role.replace(/enrollment$/i, '')) : [];
+  const hasOtherRole =
+    words.some(word => roleWords.has(word)) && !words.includes('student');
+  return hasOtherRole ? `${LABEL_REASON} (${role})` : null;
+}

@@ -1,0 +1,158 @@
+import { listAddedStudents, previewRows } from '../../support/import-pipeline';
+
+const STUDENTS = ['Ana Ruiz #17', 'Ben Okoro #12'];
+
+// The other columns come first, so inference from values would select them.
+test.each([
+  ["Father's Name", 'Name of the Student', 'Roll #'],
+  ['Name (Father)', "Student's Name", 'Adm. No.'],
+  ['ParentName', 'StudentName', 'StudentID'],
+  ['Guardian', 'Name of Candidate (in block letters)', 'Regd. No'],
+  ['Teacher name', 'What is your full name?', 'Enter your roll number'],
+  ['Mentor Name', 'Name as per SSC', 'University Roll No.'],
+  ['User name', 'Pupil', 'UPN'],
+  ['Emergency contact name', "Child's name", 'Student No'],
+  ['Preferred name', 'Legal name', 'Student ID Number'],
+  ['Nom du responsable', "Nom de l'élève", 'N° étudiant'],
+  ['Name der Mutter', 'Name des Schülers', 'Matrikel-Nr.'],
+  ['Lehrer', 'Schüler/in', 'Schüler-ID'],
+  ['Nombre del tutor', 'Apellidos y nombres', 'Nº de matrícula'],
+  ['Madre', 'Alumno/a', 'Código del alumno'],
+  ['Nome da mãe', 'Nome do(a) aluno(a)', 'N.º'],
+  ['Nome del genitore', "Nome dell'alunno", 'Matricola'],
+  ['Naam ouder', 'Naam leerling', 'Leerlingnummer'],
+  ['Imię rodzica', 'Imię i nazwisko ucznia', 'Nr albumu'],
+  ['ФИО родителя', 'Ф.И.О. ученика', '№'],
+  ['Veli', 'ADI SOYADI', 'Öğrenci No'],
+  ['पिता का नाम', 'विद्यार्थी का नाम', 'अनुक्रमांक'],
+  ['Father / पिता', 'Student Name / छात्र का नाम', 'Roll No / रोल नंबर'],
+  ['اسم ولي الأمر', 'إسم الطالب', 'رقم الطالب'],
+])('beside "%s", maps "%s" and "%s"', (otherHeader, nameHeader, rollHeader) => {
+  const content = `S.No,${otherHeader},${nameHeader},${rollHeader}
+    1,Luis Ruiz,Ana Ruiz,17
+    2,Ada Okoro,Ben Okoro,12`;
+  expect(listAddedStudents(content)).toEqual(STUDENTS);
+});
+
+test.each([
+  ['Last', 'First'],
+  ['Surname', 'Name'],
+  ['Name (Last)', 'Name (First)'],
+  ['Legal Surname', 'Legal Forename'],
+  ['Student Surname', 'Student First Name'],
+  ['last_name', 'first_name'],
+  ['Family name', 'Given name(s)'],
+  ['Name', 'Vorname'],
+  ['NOM', 'PRENOM'],
+  ['Apellidos', 'Nombre'],
+  ['Cognome', 'Nome'],
+  ['Efternamn', 'Förnamn'],
+  ['Фамилия', 'Имя'],
+  ['اللقب', 'الاسم'],
+])('joins "%s" after "%s"', (lastHeader, firstHeader) => {
+  const content = `${lastHeader};${firstHeader};ID\nRuiz;Ana;17\nOkoro;Ben;12`;
+  expect(listAddedStudents(content)).toEqual(STUDENTS);
+});
+
+test.each(
+  Object.entries({
+    'a whole name beside its parts': `
+    Roll,Name,First name,Last name
+    17,Ana Ruiz,Ana,Ruiz
+    12,Ben Okoro,Ben,Okoro`,
+    'an empty full name column': `
+    Roll,Full name,First name,Last name
+    17,,Ana,Ruiz
+    12,,Ben,Okoro`,
+    'IDs under "Student"': `
+    Student,Name
+    17,Ana Ruiz
+    12,Ben Okoro`,
+    'an empty roll column': `
+    Roll No,Name,Admission No
+    ,Ana Ruiz,17
+    ,Ben Okoro,12`,
+    'a header merged over two columns': `
+    Roll,Name,
+    17,Ana,Ruiz
+    12,Ben,Okoro`,
+    'a name header with subheaders': `
+    Roll No,Name,
+    ,Last,First
+    17,Ruiz,Ana
+    12,Okoro,Ben`,
+    'equal subheaders for parent and student': `
+    Parent,,Student,
+    Name,ID,Name,ID
+    Luis Ruiz,81,Ana Ruiz,17
+    Ada Okoro,82,Ben Okoro,12`,
+    'headers wrapped onto a second row': `
+    Sl.,Father's,Student,Roll
+    No.,Name,Name,No.
+    1,Luis Ruiz,Ana Ruiz,17
+    2,Ada Okoro,Ben Okoro,12`,
+    'an attendance sheet with day numbers and weekdays': `
+    Attendance for March
+    Roll,Name,March,,,Total
+    ,,1,2,3,
+    ,,Mon,Tue,Wed,
+    17,Ana Ruiz,P,A,P,2
+    12,Ben Okoro,P,P,P,3`,
+    'a title block of labels and values': `
+    Name:,Mrs Hale,Class:,7B
+    Subject,Physics
+    Students,2
+    Roll,Name
+    17,Ana Ruiz
+    12,Ben Okoro`,
+    'a title and header on every page': `
+    Hillside Public
+    Roll,Name
+    17,Ana Ruiz
+    Hillside Public
+    ROLL NO,STUDENT NAME
+    12,Ben Okoro`,
+    'two lists side by side': `
+    Roll,Name,,Roll,Name
+    17,Ana Ruiz,,12,Ben Okoro`,
+    'headers in an unknown language': `
+    Rhif,Enw llawn
+    17,Ana Ruiz
+    12,Ben Okoro`,
+    'an unknown name header': `
+    Roll No,Father,Cadet
+    17,Luis Ruiz,Ana Ruiz
+    12,Ada Okoro,Ben Okoro`,
+  }),
+)('reads %s', (_description, content) => {
+  expect(listAddedStudents(content)).toEqual(STUDENTS);
+  expect(previewRows(content)).toHaveLength(STUDENTS.length);
+});
+
+test('joins both Spanish surnames', () => {
+  const content = 'Apellido paterno,Apellido materno,Nombre(s)\nRuiz,Soto,Ana';
+  expect(listAddedStudents(content)).toEqual(['Ana Ruiz Soto']);
+});
+
+test.each([
+  ['Maths', '71', '94'],
+  ['Mobile No', '5550101234', '5550101299'],
+  ['Bus No', 'B12', 'B7'],
+  ['Email ID', 'a1@example.org', 'b2@example.org'],
+  ['Joined', '12/03/2026', '14/03/2026'],
+])('takes no roll number from "%s"', (header, firstValue, secondValue) => {
+  const content = `Name,${header}\nAna Ruiz,${firstValue}\nBen Okoro,${secondValue}`;
+  expect(listAddedStudents(content)).toEqual(['Ana Ruiz', 'Ben Okoro']);
+});
+
+test.each(['Adi', 'Sid', 'Leo Marks'])(
+  'does not take a first student "%s" for a subheader',
+  name => {
+    expect(listAddedStudents(`Student,Group\n${name},Group A`)).toEqual([name]);
+  },
+);
+
+test('maps a column that is empty in the first 60 rows', () => {
+  const content = `First,Middle,Last\n${'Ben,,Okoro\n'.repeat(60)}Ana,Sol,Ruiz`;
+  expect(listAddedStudents(content)).toContain('Ana Sol Ruiz');
+});

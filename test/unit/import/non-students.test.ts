@@ -1,0 +1,104 @@
+import { listAddedStudents, previewRows } from '../../support/import-pipeline';
+
+test.each([
+  'Total',
+  'GRAND TOTAL',
+  'Total students: 1',
+  'No. of students present',
+  '30 students',
+  'Max Marks',
+  'Class average',
+  "Teacher's Signature",
+  'Signature ________',
+  'Class Teacher Mrs Hale',
+  'Principal',
+  'H.O.D.',
+  'Page 1 of 2',
+  'Printed on 7 September',
+  'Section B',
+  'GIRLS',
+  'Points Possible',
+  'Test Student',
+  '-----',
+  'Moyenne de la classe',
+  'Anzahl der Schüler',
+  'Total de alumnos',
+  'कुल छात्र',
+  'عدد الطلاب',
+])('flags the label "%s"', label => {
+  expect(listAddedStudents(`Name\nAna Ruiz\n${label}`)).toEqual(['Ana Ruiz']);
+});
+
+test.each([
+  'Page',
+  'Elliot Page',
+  'Page B.',
+  'Max',
+  'Min',
+  'Mark',
+  'Dean',
+  'Leo Marks',
+  'Rohan Date',
+  'S. Date',
+  'Victoria Principal',
+  'Ishita Total',
+  'Sum Yee',
+  'Firman Utina',
+  'Ta Minh',
+  'Lew Grade',
+  'Sam Tutor',
+  'Des Male',
+  'Test Student 4',
+])('keeps the name "%s"', name => {
+  expect(listAddedStudents(`Name\nAna Ruiz\n${name}`)).toEqual([
+    'Ana Ruiz',
+    name,
+  ]);
+});
+
+test.each(['Total', 'Test Student', 'Principal'])(
+  'keeps "%s" when it has a roll number',
+  name => {
+    expect(listAddedStudents(`Name,Roll\nAna Ruiz,1\n${name},2`)).toContain(
+      `${name} #2`,
+    );
+  },
+);
+
+test.each([
+  'Name,Roll\nAna Ruiz,7\nTotal,1',
+  'Name,Roll\nAna Ruiz,7\nDate:,12/03/2027',
+  'Name,Roll\nAna Ruiz,7\nPrepared by,Mrs Hale',
+  'Roll,Name\n7,Ana Ruiz\nTotal,1',
+  'Roll,Name\n7,Ana Ruiz\nClass Teacher,Mrs Hale',
+  'S.No,Name,Roll\n1,Ana Ruiz,7\nChecked by,Mrs Hale,',
+  'Student,ID\nAna Ruiz,7\n"Student, Test",9917',
+])('flags the last row of %j', content => {
+  expect(listAddedStudents(content)).toEqual(['Ana Ruiz #7']);
+});
+
+test.each([
+  'Teacher',
+  'Non-editing teacher',
+  'TA',
+  'TeacherEnrollment',
+  'Lehrer',
+])('flags the role "%s"', role => {
+  const [row] = previewRows(`Name,Role\nMia Hale,${role}\nAna Ruiz,Student`);
+  expect(row.reason).toBe(`Not a student (${role})`);
+});
+
+test.each(['Learner', 'Monitor', 'Student assistant', ''])(
+  'keeps the role "%s"',
+  role => {
+    expect(listAddedStudents(`Name,Role\nAna Ruiz,${role}`)).toEqual([
+      'Ana Ruiz',
+    ]);
+  },
+);
+
+test('keeps a roll number that starts with a label', () => {
+  expect(listAddedStudents('ID,Name\nSTAFF-001,Ana Ruiz')).toEqual([
+    'Ana Ruiz #STAFF-001',
+  ]);
+});
