@@ -1,10 +1,32 @@
 import type { JSX } from 'react';
 import { ScreenContainer, ScreenHeader } from '../../components';
+import { useClassGroup } from '../../hooks/useRecord';
+import type { ScreenProps } from '../../types/routes';
+import FilePrompt from './FilePrompt';
+import ImportPreview from './ImportPreview';
+import { useImportFile } from './useImportFile';
 
-export default function ImportStudentsScreen(): JSX.Element {
+export default function ImportStudentsScreen({
+  route,
+}: ScreenProps<'ImportStudents'>): JSX.Element {
+  const { classId } = route.params;
+  const classGroup = useClassGroup(classId);
+  const { fileState, chooseFile } = useImportFile();
+
   return (
     <ScreenContainer>
-      <ScreenHeader title="Import students" />
+      <ScreenHeader title="Import students" subtitle={classGroup.name} />
+      {fileState.status === 'loaded' ? (
+        <ImportPreview
+          key={fileState.fileId}
+          classId={classId}
+          fileName={fileState.fileName}
+          detectedList={fileState.classList}
+          onChooseFile={chooseFile}
+        />
+      ) : (
+        <FilePrompt state={fileState} onChooseFile={chooseFile} />
+      )}
     </ScreenContainer>
   );
 }
