@@ -36,12 +36,13 @@ interface CacheEntry {
   json: string;
 }
 
-function encodeMarks({ markedIds, presentIds }: Session): string {
+// Memoized, so a save encodes the marks of only the session that changed.
+const encodeMarks = weakMapMemoize(({ markedIds, presentIds }: Session) => {
   const presentIdSet = new Set(presentIds);
   return markedIds
     .map(id => (presentIdSet.has(id) ? PRESENT_CODE : ABSENT_CODE))
     .join('');
-}
+});
 
 function encodeClass(classId: string, sessions: Session[]): EncodedClass {
   const rosters: string[][] = [];
@@ -69,6 +70,17 @@ function encodeClass(classId: string, sessions: Session[]): EncodedClass {
   });
 }
 
+/** Removes the few absent ids from a copy, to avoid a callback for each id. */
+function decodePresentIds(markedIds: string[], marks: string): string[] {
+  const presentIds = markedIds.slice();
+  let absentIndex = marks.indexOf(ABSENT_CODE);
+  for (let removedCount = 0; absentIndex !== -1; removedCount += 1) {
+    presentIds.splice(absentIndex - removedCount, 1);
+    absentIndex = marks.indexOf(ABSENT_CODE, absentIndex + 1);
+  }
+  return presentIds;
+}
+
 function decodeClass({ classId, rosters, sessions }: EncodedClass): Session[] {
   return sessions.map(({ id, date, updatedAt, rosterIndex, marks }) => {
     const markedIds = rosters[rosterIndex];
@@ -77,9 +89,7 @@ function decodeClass({ classId, rosters, sessions }: EncodedClass): Session[] {
         `Session id=${id}: no roster of length ${marks.length} at rosterIndex=${rosterIndex}`,
       );
     }
-    const presentIds = markedIds.filter(
-      (_id, index) => marks[index] === PRESENT_CODE,
-    );
+    const presentIds = decodePresentIds(markedIds, marks);
     return { id, classId, date, presentIds, markedIds, updatedAt };
   });
 }
