@@ -18,12 +18,15 @@ const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 interface MonthGridProps {
   calendar: Calendar;
   indicator: DayIndicator;
+  /** Shown between the days and the legend. */
+  caption?: string;
   legendEntries: LegendEntries;
 }
 
 export default function MonthGrid({
   calendar: { context, month, setMonth, openDay },
   indicator,
+  caption,
   legendEntries,
 }: MonthGridProps): JSX.Element {
   return (
@@ -67,6 +70,11 @@ export default function MonthGrid({
           )}
         </View>
       ))}
+      {caption !== undefined && (
+        <ThemedText variant="caption" weight="medium" align="center">
+          {caption}
+        </ThemedText>
+      )}
       <CalendarLegend entries={legendEntries} />
     </View>
   );

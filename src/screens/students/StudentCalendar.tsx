@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { JSX } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, MonthGrid, TextButton, ThemedText } from '../../components';
+import { MonthGrid, PillButton } from '../../components';
 import { useCalendar } from '../../hooks/useCalendar';
 import {
   countAttendanceByStudent,
   getStudentCounts,
 } from '../../services/sessions/statistics-service';
 import { formatMonthSummary } from '../../services/students/student-format-service';
-import { SPACING } from '../../themes';
 import type { ClassGroup, Student } from '../../types/entities';
 import { getMonthRange } from '../../utils/date-utils';
 
@@ -46,20 +45,16 @@ export default function StudentCalendar({
     <>
       <MonthGrid
         calendar={calendar}
+        caption={formatMonthSummary(month, monthCounts)}
         indicator="letter"
         legendEntries={LEGEND_ENTRIES}
       />
-      <Card style={styles.card}>
-        <ThemedText variant="control" weight="medium" style={styles.summary}>
-          {formatMonthSummary(month, monthCounts)}
-        </ThemedText>
-        <TextButton variant="control" label="Export PDF" onPress={openReport} />
-      </Card>
+      <PillButton
+        variant="secondary"
+        icon={FileText}
+        label="Export PDF"
+        onPress={openReport}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  summary: { flex: 1, paddingVertical: SPACING.sm },
-});
