@@ -4,7 +4,6 @@ import { countLetters, hasDigit } from './folding-service';
 import { MatchRank, type Correction } from './types';
 
 const MIN_FUZZY_LENGTH = 3;
-const MIN_CLOSE_TYPO_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 6;
 
 // An inserted, omitted or replaced letter costs 1.
@@ -17,7 +16,6 @@ const EQUIVALENT_SPELLINGS: Record<string, string> = {
   oo: 'u',
   ou: 'u',
   ph: 'f',
-  th: 't',
   c: 'k',
   q: 'k',
   w: 'v',
@@ -36,9 +34,18 @@ export interface Vocabulary {
   wordsBySpellingKey: Map<string, string[]>;
 }
 
+interface FuzzyTerm {
+  text: string;
+  transpositions: string[];
+  isShort: boolean;
+  maxEditCount: number;
+}
+
+/** Also drops an "h" after a consonant, and one of a double letter. */
 function getSpellingKey(word: string): string {
   return word
     .replace(SPELLING_PATTERN, spelling => EQUIVALENT_SPELLINGS[spelling])
+    .replace(/([bdgkst])h/g, '$1')
     .replace(/([a-z])\1/g, '$1');
 }
 
@@ -115,52 +122,68 @@ export function isCorrectable(term: string): boolean {
   return !hasDigit(term) && countLetters(term) >= MIN_FUZZY_LENGTH;
 }
 
-/** Maps each word of which `term` may be a misspelling to its correction. */
+/** Infinity if `word` is too different from `text`. */
+function calculateEditCost(
+  { text, transpositions, isShort, maxEditCount }: FuzzyTerm,
+  word: string,
+): number {
+  if (transpositions.includes(word)) {
+    return VARIANT_COST;
+  }
+  if (transpositions.some(variant => word.startsWith(variant))) {
+    return VARIANT_COST + INCOMPLETE_WORD_COST;
+  }
+  // Padding anchors a pattern to an end of the word, because skipping it costs edits.
+  const paddedWord = `  ${word}  `;
+  const prefixEditCount = countEdits(`  ${text}`, paddedWord, maxEditCount);
+  if (prefixEditCount === Infinity) {
+    return Infinity;
+  }
+  return Math.min(
+    countEdits(`  ${text}  `, paddedWord, maxEditCount),
+    isShort ? Infinity : prefixEditCount + INCOMPLETE_WORD_COST,
+  );
+}
+
+/** One edit often gives another name if it changes the initial or a short word: Priya to Riya, Ben to Bea. */
+function rankTypo(
+  { text, isShort }: FuzzyTerm,
+  word: string,
+  editCost: number,
+): MatchRank {
+  const isCloseEdit =
+    editCost === 1 &&
+    word[0] === text[0] &&
+    (!isShort || word.length > text.length);
+  return editCost === VARIANT_COST || isCloseEdit
+    ? MatchRank.CloseTypo
+    : MatchRank.DistantTypo;
+}
+
+/** Maps each word of which `text` may be a misspelling to its correction. */
 export function findCorrections(
   vocabulary: Vocabulary,
-  term: string,
+  text: string,
 ): Map<string, Correction> {
+  const letterCount = countLetters(text);
+  const term: FuzzyTerm = {
+    text,
+    transpositions: listTranspositions(text),
+    isShort: letterCount === MIN_FUZZY_LENGTH,
+    maxEditCount: letterCount < MIN_TWO_EDIT_LENGTH ? 1 : 2,
+  };
+  const equivalentWords =
+    vocabulary.wordsBySpellingKey.get(getSpellingKey(text)) ?? [];
+  const candidates = listCandidates(vocabulary, text, term.maxEditCount);
+
   const corrections = new Map<string, Correction>();
-  const letterCount = countLetters(term);
-  const isShort = letterCount < MIN_CLOSE_TYPO_LENGTH;
-  const maxEditCount = letterCount < MIN_TWO_EDIT_LENGTH ? 1 : 2;
-  const transpositions = listTranspositions(term);
-
-  function calculateEditCost(word: string): number {
-    if (transpositions.includes(word)) {
-      return VARIANT_COST;
-    }
-    if (transpositions.some(variant => word.startsWith(variant))) {
-      return VARIANT_COST + INCOMPLETE_WORD_COST;
-    }
-    // Two spaces anchor a pattern to an end of the word: skipping them costs two edits.
-    const text = `  ${word}  `;
-    const prefixEditCount = countEdits(`  ${term}`, text, maxEditCount);
-    if (prefixEditCount === Infinity) {
-      return Infinity;
-    }
-    return Math.min(
-      countEdits(`  ${term}  `, text, maxEditCount),
-      isShort ? Infinity : prefixEditCount + INCOMPLETE_WORD_COST,
-    );
-  }
-
-  function addCorrection(word: string, editCost: number): void {
-    // A different initial usually means a different name: Riya and Priya.
-    const isClose =
-      editCost === VARIANT_COST || (editCost === 1 && word[0] === term[0]);
-    const rank =
-      isClose && !isShort ? MatchRank.CloseTypo : MatchRank.DistantTypo;
+  for (const word of new Set([...equivalentWords, ...candidates])) {
+    const editCost = equivalentWords.includes(word)
+      ? VARIANT_COST
+      : calculateEditCost(term, word);
     if (editCost < Infinity) {
-      corrections.set(word, { rank, editCost });
+      corrections.set(word, { rank: rankTypo(term, word, editCost), editCost });
     }
   }
-
-  listCandidates(vocabulary, term, maxEditCount).forEach(word =>
-    addCorrection(word, calculateEditCost(word)),
-  );
-  vocabulary.wordsBySpellingKey
-    .get(getSpellingKey(term))
-    ?.forEach(word => addCorrection(word, VARIANT_COST));
   return corrections;
 }

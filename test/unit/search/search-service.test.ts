@@ -148,6 +148,9 @@ test.each([
   ['11 b', ['Physics 11B', 'Biology 11A']],
   ['c++', ['C++', 'C#']],
   ['jhon', ['John', 'Thon']],
+  ['jon', ['Jones', 'John']],
+  ['laxmi', ['Laxmi', 'Lakshmi']],
+  ['kristofer', ['Kristofer', 'Christopher']],
 ])('"%s" ranks %j in order', (query, expectedNames) => {
   expect(searchNames([...expectedNames].reverse(), query)).toEqual(
     expectedNames,
