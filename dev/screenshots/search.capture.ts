@@ -2,6 +2,7 @@ import {
   createClass,
   enterText,
   getControl,
+  openClass,
   pressButton,
 } from '../browser/page-actions';
 import { test } from './capture-test';
@@ -18,6 +19,7 @@ test('search results @tablet', async ({ page, captureScreen }) => {
     'name-and-class': 'an 11b',
     'roll-number': '26ch01',
     'no-matches': 'zzzz',
+    'archived-better': 'aara',
     'archived-only': 'physics 10a',
   })) {
     await enterText(page, SEARCH_FIELD, query);
@@ -26,6 +28,13 @@ test('search results @tablet', async ({ page, captureScreen }) => {
   await getControl(page, 'checkbox', 'Include archived').click();
   await enterText(page, SEARCH_FIELD, 'phisics 10');
   await captureScreen('search-archived');
+});
+
+test('search in a class', async ({ page, captureScreen }) => {
+  await page.goto('/?sample');
+  await openClass(page, 'Evening Tuition');
+  await enterText(page, 'Search this class', 'a');
+  await captureScreen('search-in-class');
 });
 
 test('search in several scripts', async ({ page, captureScreen }) => {
