@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import {
+  enterText,
   getControl,
   getVisibleText,
   pressButton,
@@ -23,6 +24,14 @@ test('typing starts at once, one tap opens a result, and back keeps the query', 
   );
 });
 
+test('the field keeps the focus after it is cleared', async ({ page }) => {
+  await page.goto('/?sample');
+  await pressButton(page, 'Search classes and students');
+  await page.keyboard.type('che');
+  await pressButton(page, 'Clear search');
+  await expect(getControl(page, 'textbox', SEARCH_FIELD)).toBeFocused();
+});
+
 test('a keystroke scrolls a long result list to the top', async ({ page }) => {
   await page.goto('/?sample=typical');
   await pressButton(page, 'Search classes and students');
@@ -30,7 +39,7 @@ test('a keystroke scrolls a long result list to the top', async ({ page }) => {
   const heading = getVisibleText(page, /^Students · \d+$/);
   await getVisibleText(page, /^Classes · \d+$/).hover();
   await page.mouse.wheel(0, 5000);
-  await expect(heading).toBeHidden();
-  await page.keyboard.type('n');
+  await expect(heading).not.toBeInViewport();
+  await enterText(page, SEARCH_FIELD, 'an');
   await expect(heading).toBeInViewport();
 });

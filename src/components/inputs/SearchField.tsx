@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { JSX } from 'react';
+import { useRef, type JSX } from 'react';
+import type { TextInput } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../services/search/search-service';
 import IconButton from '../buttons/IconButton';
 import ThemedIcon from '../icons/ThemedIcon';
@@ -10,6 +11,7 @@ interface SearchFieldProps {
   /** The placeholder and the accessibility label. */
   label: string;
   query: string;
+  /** Focuses the field on mount and after it is cleared. */
   autoFocus?: boolean;
   onChangeQuery(query: string): void;
 }
@@ -20,8 +22,18 @@ export default function SearchField({
   autoFocus,
   onChangeQuery,
 }: SearchFieldProps): JSX.Element {
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onChangeQuery('');
+    if (autoFocus) {
+      inputRef.current?.focus();
+    }
+  }
+
   return (
     <InputBox
+      ref={inputRef}
       aria-label={label}
       placeholder={label}
       value={query}
@@ -37,7 +49,7 @@ export default function SearchField({
             icon={X}
             label="Clear search"
             color="textSecondary"
-            onPress={() => onChangeQuery('')}
+            onPress={clearQuery}
           />
         )
       }
