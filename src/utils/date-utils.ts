@@ -27,7 +27,9 @@ export function getCurrentTimestamp(): Timestamp {
 
 /** The calendar date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date | Timestamp): LocalDate {
-  return moment(new Date(instant)).format(DATE_PATTERN);
+  // Intl reads the current time zone. Hermes's Date keeps the one from launch.
+  const text = new Date(instant).toLocaleDateString('en-US');
+  return moment(text, 'M/D/YYYY').format(DATE_PATTERN);
 }
 
 export function getToday(): LocalDate {

@@ -1,3 +1,4 @@
+/** @jest-environment ./test/support/time-zone-environment.js */
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
@@ -51,4 +52,14 @@ test('an open marking screen keeps its date after midnight', async () => {
   expect((await readStoredState(adapters)).sessions).toMatchObject([
     { date: TODAY },
   ]);
+});
+
+test('the date follows a time zone change on resume', async () => {
+  jest.setSystemTime(new Date('2027-03-25T20:00Z'));
+  setTimeZone('Europe/London');
+  await launchApp();
+  await setAppState('background');
+  setTimeZone('Asia/Kolkata');
+  await setAppState('active');
+  expect(screen.getByText('Friday, 26 March')).toBeOnTheScreen();
 });
