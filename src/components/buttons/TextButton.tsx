@@ -20,6 +20,8 @@ export default function TextButton({
   return (
     <PressableSurface
       aria-label={label}
+      // In a toast, the swipe handler would cancel a tap that moves by 2 dp.
+      cancelable={false}
       onPress={onPress}
       style={styles.button}
     >
