@@ -64,7 +64,9 @@ test('settings without classes', async ({ page, captureScreen }) => {
 });
 
 test('recovery', async ({ page, captureScreen }) => {
-  await page.addInitScript(() => localStorage.setItem('manifest', '{'));
+  await page.addInitScript(() =>
+    localStorage.setItem('rolltick.manifest', '{'),
+  );
   await page.goto('/');
   await getControl(page, 'button', 'Try again').waitFor();
   await captureScreen('recovery');

@@ -39,7 +39,7 @@ export default function AboutScreen({
             <SettingsRow
               icon={<ThemedIcon icon={Smartphone} color="successText" />}
               title="Everything stays on this phone"
-              caption="Your classes, students and attendance leave it only in a report or backup that you save or share."
+              caption="Classes, students and attendance leave it only when you export a report or a backup."
             />
             <Divider />
             <SettingsRow

@@ -39,12 +39,7 @@ export default function BackupCard({ register }: BackupCardProps): JSX.Element {
   return (
     <Card>
       <SettingsRow
-        icon={
-          <ThemedIcon
-            icon={HardDriveDownload}
-            color={isEmpty ? 'outline' : 'successText'}
-          />
-        }
+        icon={<ThemedIcon icon={HardDriveDownload} color="successText" />}
         title="Back up data"
         caption={backup.isBusy ? 'Preparing backup…' : backupStatus}
         isBusy={backup.isBusy}

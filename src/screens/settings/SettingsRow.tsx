@@ -3,7 +3,7 @@ import type { JSX, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PressableSurface, ThemedIcon, ThemedText } from '../../components';
 import { usePalette } from '../../hooks/usePalette';
-import { SPACING } from '../../themes';
+import { DISABLED_OPACITY, SPACING } from '../../themes';
 
 interface SettingsRowProps {
   icon: ReactNode;
@@ -26,7 +26,7 @@ export default function SettingsRow({
   const palette = usePalette();
   const content = (
     <>
-      {icon}
+      <View style={isDisabled && styles.disabledIcon}>{icon}</View>
       <View style={styles.texts}>
         <ThemedText variant="label" color={isDisabled ? 'outline' : 'text'}>
           {title}
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 14,
   },
+  disabledIcon: { opacity: DISABLED_OPACITY },
   texts: { flex: 1 },
 });

@@ -20,11 +20,13 @@ export function formatRecordCounts({
   if (classes.length === 0) {
     return 'No classes';
   }
-  return joinDetails(
+  const counts = [
     formatCount(classes.length, 'class', 'classes'),
     formatCount(students.length, 'student'),
     formatCount(sessions.length, 'day'),
-  );
+  ];
+  // No-break spaces keep each count on the same line as its noun.
+  return joinDetails(...counts.map(text => text.replace(' ', '\u00A0')));
 }
 
 export function formatLastBackup(
