@@ -1,12 +1,11 @@
 // Writes the data of the Licences screen: the font, the direct dependencies,
 // and every other package that Metro includes in a release bundle.
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { format } from 'prettier';
 import { dependencies } from '../package.json';
 
 const OUTPUT_PATH = 'src/screens/settings/licenses.json';
-const BUNDLE_DIRECTORY = 'build/licenses';
 const PACKAGE_DIRECTORY_PATTERN = /(node_modules\/(@[^/]+\/)?[^/]+\/)+/;
 
 interface LicenseNotice {
@@ -16,19 +15,8 @@ interface LicenseNotice {
 }
 
 function listBundledDirectories(platform: string): string[] {
-  const bundlePath = `${BUNDLE_DIRECTORY}/${platform}.js`;
-  execFileSync('npx', [
-    'react-native',
-    'bundle',
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--platform=${platform}`,
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
   const { sources }: { sources: string[] } = JSON.parse(
-    readFileSync(`${bundlePath}.map`, 'utf8'),
+    readFileSync(`build/${platform}/index.bundle.map`, 'utf8'),
   );
   return sources.flatMap(
     path => path.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
@@ -36,9 +24,9 @@ function listBundledDirectories(platform: string): string[] {
 }
 
 function readPackageNotice(directory: string): LicenseNotice {
-  const { name, license, author } = JSON.parse(
-    readFileSync(`${directory}package.json`, 'utf8'),
-  );
+  const manifest = JSON.parse(readFileSync(`${directory}package.json`, 'utf8'));
+  // Old packages declare a `licenses` array.
+  const { name, author, license = manifest.licenses[0].type } = manifest;
   const texts = readdirSync(directory)
     .filter(fileName => /^(licen[cs]e|notice)/i.test(fileName))
     .map(fileName => readFileSync(directory + fileName, 'utf8'));
@@ -73,7 +61,7 @@ function serializeNotices(notices: LicenseNotice[]): string {
 }
 
 async function generateLicenses(): Promise<void> {
-  mkdirSync(BUNDLE_DIRECTORY, { recursive: true });
+  execSync('npm run bundle', { stdio: 'inherit' });
   const directories = new Set([
     ...Object.keys(dependencies).map(name => `node_modules/${name}/`),
     ...['android', 'ios'].flatMap(listBundledDirectories),

@@ -20,6 +20,10 @@ test.each(Object.keys(dependencies))(
   },
 );
 
+test('every package names its licence', () => {
+  expect(packages.filter(({ license }) => !license)).toEqual([]);
+});
+
 test('Noto Sans is listed with the Open Font License', () => {
   const { paragraphIndexes } = findPackage('Noto Sans');
   const text = paragraphIndexes.map(index => paragraphs[index]).join(' ');
