@@ -33,13 +33,15 @@ function resolvePresentIds(
   markedIds: string[],
 ): string[] | null {
   // The app writes both arrays in the same order, which needs no hashing.
-  const subsequence: string[] = [];
-  for (const id of markedIds) {
-    if (id === ids[subsequence.length]) {
-      subsequence.push(id);
+  let matchCount = 0;
+  const subsequence = markedIds.filter(id => {
+    const isNextId = id === ids[matchCount];
+    if (isNextId) {
+      matchCount += 1;
     }
-  }
-  if (subsequence.length === ids.length) {
+    return isNextId;
+  });
+  if (matchCount === ids.length) {
     return subsequence;
   }
 
