@@ -87,7 +87,7 @@ describe('range', () => {
 });
 
 describe('sharing', () => {
-  test('the button is busy until the share sheet closes', async () => {
+  test('the button is busy during the export and enabled afterwards', async () => {
     delayNextRender(await launchExportScreen());
     await pressButton('Share PDF');
     expect(screen.getByRole('button', { name: 'Preparing PDF…' })).toBeBusy();

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   BaseModal,
   IconButton,
@@ -39,6 +39,12 @@ export default function MonthPickerModal({
   const dayCountsByMonth = new Map(
     markedMonths.map(({ month, dayCount }) => [month, dayCount]),
   );
+
+  function showYear(nextYear: number): void {
+    setYear(nextYear);
+    AccessibilityInfo.announceForAccessibility(String(nextYear));
+  }
+
   return (
     <BaseModal placement="bottom" onClose={onClose}>
       {closeModal => (
@@ -48,16 +54,14 @@ export default function MonthPickerModal({
             <IconButton
               icon={ChevronLeft}
               label="Previous year"
-              onPress={() => setYear(year - 1)}
+              onPress={() => showYear(year - 1)}
             />
-            <ThemedText variant="heading" aria-live="polite">
-              {year}
-            </ThemedText>
+            <ThemedText variant="heading">{year}</ThemedText>
             <IconButton
               icon={ChevronRight}
               label="Next year"
               isDisabled={year >= getYear(maximumMonth)}
-              onPress={() => setYear(year + 1)}
+              onPress={() => showYear(year + 1)}
             />
           </View>
           <View role="radiogroup" style={styles.grid}>

@@ -16,13 +16,13 @@ const MARK_SYMBOLS: Record<Mark, string> = {
 export const SUMMARY_HEADER_CELLS =
   '<th>Present</th><th>Month</th><th>Overall</th>';
 
-export function renderHeaderCell(contentHtml: string, width: number): string {
-  return `<th style="width:${width}px">${contentHtml}</th>`;
+export function renderColumns(width: number, columnCount: number = 1): string {
+  return `<col span="${columnCount}" style="width:${width}px">`;
 }
 
 export function renderWeekday(date: LocalDate): string {
   const weekday = formatDate(date, 'shortWeekday').slice(0, 2);
-  return `<div class="small weekday">${weekday}</div>`;
+  return `<small>${weekday}</small>`;
 }
 
 export function renderMarkCell(mark: Mark, captionHtml: string = ''): string {

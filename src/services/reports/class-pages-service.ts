@@ -2,7 +2,7 @@ import { TABLE } from '../../themes/report-metrics';
 import { formatDate } from '../../utils/date-utils';
 import { formatCount, joinDetails } from '../../utils/text-utils';
 import {
-  renderHeaderCell,
+  renderColumns,
   renderMarkCell,
   renderPercentCell,
   renderSummaryCells,
@@ -29,18 +29,21 @@ function renderTableHeader(
   { sessions }: ReportMonth,
   widths: ColumnWidths,
 ): string {
+  const columns = [
+    widths.roll > 0 ? renderColumns(widths.roll) : '',
+    renderColumns(widths.name),
+    renderColumns(widths.day, sessions.length),
+  ];
   const cells = [
-    widths.roll > 0 ? renderHeaderCell('Roll', widths.roll) : '',
-    `<th class="label" style="width:${widths.name}px">Student</th>`,
-    ...sessions.map(({ date }) =>
-      renderHeaderCell(
-        formatDate(date, 'dayOfMonth') + renderWeekday(date),
-        widths.day,
-      ),
+    widths.roll > 0 ? '<th>Roll</th>' : '',
+    '<th class="label">Student</th>',
+    ...sessions.map(
+      ({ date }) =>
+        `<th>${formatDate(date, 'dayOfMonth')}${renderWeekday(date)}</th>`,
     ),
     SUMMARY_HEADER_CELLS,
   ];
-  return `<thead><tr>${cells.join('')}</tr></thead>`;
+  return `${columns.join('')}<thead><tr>${cells.join('')}</tr></thead>`;
 }
 
 function renderStudentRow(

@@ -26,7 +26,7 @@ body {
   width: ${PAGE.width}px;
   background: ${palette.background};
   color: ${palette.text};
-  font-family: -apple-system, Roboto, 'Noto Sans', sans-serif;
+  font-family: -apple-system, Roboto, 'Noto Sans', Arial, sans-serif;
   overflow-wrap: break-word;
   ${formatFont(FONTS.cell)}
 }
@@ -48,7 +48,8 @@ h2 { ${formatFont(FONTS.period)} }
 .title { width: ${HEADER.titleWidth}px; }
 .period { text-align: right; white-space: nowrap; }
 
-footer { height: ${FOOTER_HEIGHT}px; color: ${palette.textSecondary}; white-space: nowrap; }
+footer { height: ${FOOTER_HEIGHT}px; color: ${palette.textSecondary}; }
+.signature { white-space: nowrap; }
 .signature::after {
   content: '';
   display: inline-block;
@@ -68,8 +69,8 @@ tfoot tr { height: ${TABLE.totalRowHeight}px; font-weight: 700; }
 th, tfoot td, .unmarked { background: ${palette.surface}; }
 .roll, .label { padding: ${TABLE.cellPaddingY}px ${TABLE.cellPaddingX}px; }
 .label { text-align: left; }
-.small { ${formatFont(FONTS.smallCell)} }
-.weekday { color: ${palette.textSecondary}; font-weight: 400; }
+small, .small { ${formatFont(FONTS.smallCell)} }
+small { display: block; color: ${palette.textSecondary}; font-weight: 400; }
 .absent { background: ${palette.dangerSurface}; color: ${palette.dangerText}; font-weight: 700; }
 .below-target { background: ${palette.warningSurface}; font-weight: 700; }
 `;

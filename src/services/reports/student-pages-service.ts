@@ -3,7 +3,7 @@ import { formatDate } from '../../utils/date-utils';
 import { formatCount } from '../../utils/text-utils';
 import { formatRollNumber } from '../students/roster-service';
 import {
-  renderHeaderCell,
+  renderColumns,
   renderMarkCell,
   renderSummaryCells,
   renderWeekday,
@@ -26,12 +26,16 @@ const DAYS_OF_MONTH = Array.from({ length: 31 }, (_item, index) =>
 );
 
 function renderTableHeader(): string {
+  const columns = [
+    renderColumns(LABEL_COLUMN_WIDTH),
+    renderColumns(DAY_COLUMN_WIDTH, DAYS_OF_MONTH.length),
+  ];
   const cells = [
-    `<th class="label" style="width:${LABEL_COLUMN_WIDTH}px">Attendance</th>`,
-    ...DAYS_OF_MONTH.map(day => renderHeaderCell(day, DAY_COLUMN_WIDTH)),
+    '<th class="label">Attendance</th>',
+    ...DAYS_OF_MONTH.map(day => `<th>${day}</th>`),
     SUMMARY_HEADER_CELLS,
   ];
-  return `<thead><tr>${cells.join('')}</tr></thead>`;
+  return `${columns.join('')}<thead><tr>${cells.join('')}</tr></thead>`;
 }
 
 function renderMonthRow({ month, sessions, rows: [row] }: ReportMonth): string {

@@ -6,7 +6,9 @@ const CHARACTER_WIDTHS: Array<[pattern: RegExp, width: number]> = [
   [/[a-z0-9]/, 0.64],
   [/[A-Z]/, 0.8],
   [/\p{Nonspacing_Mark}/u, 0],
-  [/[\p{Script=Tamil}\p{Script=Malayalam}\p{Extended_Pictographic}]/u, 1.5],
+  [/[\p{Script=Arabic}\p{Script=Devanagari}]/u, 0.8],
+  [/[\p{Script=Tamil}\p{Script=Malayalam}]/u, 1.2],
+  [/\p{Extended_Pictographic}/u, 1.5],
 ];
 const DEFAULT_CHARACTER_WIDTH = 1.05;
 const BOLD_WIDTH_FACTOR = 1.15;
