@@ -10,6 +10,10 @@ test.each([
   ['Guardian', 'Name of Candidate (in block letters)', 'Regd. No'],
   ['Teacher name', 'What is your full name?', 'Enter your roll number'],
   ['Mentor Name', 'Name as per SSC', 'University Roll No.'],
+  ['Father', 'Name (as per school records)', 'School ID'],
+  ['Mother', 'Student Name (Class 7B)', 'Exam No'],
+  ['1. Parent', '2. Name', '3. Roll number'],
+  ['Sponsor Full Name', 'Name', 'Roll'],
   ['User name', 'Pupil', 'UPN'],
   ['Emergency contact name', "Child's name", 'Student No'],
   ['Preferred name', 'Legal name', 'Student ID Number'],
@@ -68,6 +72,10 @@ test.each(
     Student,Name
     17,Ana Ruiz
     12,Ben Okoro`,
+    'a preferred name without a first name': `
+    Last Name,Preferred Name,Seat No
+    Ruiz,Ana,17
+    Okoro,Ben,12`,
     'an empty roll column': `
     Roll No,Name,Admission No
     ,Ana Ruiz,17
@@ -137,6 +145,8 @@ test('joins both Spanish surnames', () => {
 test.each([
   ['Maths', '71', '94'],
   ['Mobile No', '5550101234', '5550101299'],
+  ['Week 1', '1', '2'],
+  ['Number', '+44 7700 900123', '+44 7700 900456'],
   ['Bus No', 'B12', 'B7'],
   ['Email ID', 'a1@example.org', 'b2@example.org'],
   ['Joined', '12/03/2026', '14/03/2026'],
@@ -156,3 +166,26 @@ test('maps a column that is empty in the first 60 rows', () => {
   const content = `First,Middle,Last\n${'Ben,,Okoro\n'.repeat(60)}Ana,Sol,Ruiz`;
   expect(listAddedStudents(content)).toContain('Ana Sol Ruiz');
 });
+
+test('skips a class number that every student shares', () => {
+  const content = 'Class No,Name,ID\n7,Ana,17\n7,Ben,12\n7,Cara,15';
+  expect(listAddedStudents(content)).toEqual([
+    'Ana #17',
+    'Ben #12',
+    'Cara #15',
+  ]);
+});
+
+test('recognises a header by a column other than the name', () => {
+  expect(listAddedStudents('Who,Team\nAna Ruiz,Red\nBen Okoro,Blue')).toEqual([
+    'Ana Ruiz',
+    'Ben Okoro',
+  ]);
+});
+
+test.each(['Stu', 'Adi', 'أسماء'])(
+  'does not take "%s" for a repeated header',
+  name => {
+    expect(listAddedStudents(`Name\nAna\n${name}`)).toEqual(['Ana', name]);
+  },
+);

@@ -5,7 +5,6 @@ test.each([
   'GRAND TOTAL',
   'Total students: 1',
   'No. of students present',
-  '30 students',
   'Max Marks',
   'Class average',
   "Teacher's Signature",
@@ -20,6 +19,7 @@ test.each([
   'Points Possible',
   'Test Student',
   '-----',
+  '* Students in bold have not paid',
   'Moyenne de la classe',
   'Anzahl der Schüler',
   'Total de alumnos',
@@ -100,5 +100,22 @@ test.each(['Learner', 'Monitor', 'Student assistant', ''])(
 test('keeps a roll number that starts with a label', () => {
   expect(listAddedStudents('ID,Name\nSTAFF-001,Ana Ruiz')).toEqual([
     'Ana Ruiz #STAFF-001',
+  ]);
+});
+
+test('flags subtotals in the roll number column', () => {
+  expect(
+    listAddedStudents('Name,Roll\nAna,1\nBen,2\nBoys,1\nGirls,1\nTotal,2'),
+  ).toEqual(['Ana #1', 'Ben #2']);
+});
+
+test('flags a name whose letters were saved as question marks', () => {
+  expect(previewRows('Name\nY?ld?r?m')[0].reason).toMatch(/CSV UTF-8/);
+});
+
+test('flags a count below a list without roll numbers', () => {
+  expect(listAddedStudents('Name\nAna\nBen\n2 students')).toEqual([
+    'Ana',
+    'Ben',
   ]);
 });

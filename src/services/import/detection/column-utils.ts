@@ -6,12 +6,12 @@ import {
   takeSample,
 } from '../table-utils';
 import {
-  hasStudentWord,
   isNameMatch,
   matchHeader,
   type ColumnKind,
   type HeaderMatch,
 } from './header-match-service';
+import { hasStudentWord } from './synonym-service';
 
 export interface Column {
   index: number;
@@ -41,9 +41,11 @@ export function findColumn(
   )?.index;
 }
 
-/** The columns whose header does not determine the content, as "Student" does not. */
-export function listInferableColumns(columns: Column[]): number[] {
-  return columns
-    .filter(({ match }) => !match || isNameMatch(match))
-    .map(({ index }) => index);
+export function listIndices(columns: Column[]): number[] {
+  return columns.map(({ index }) => index);
+}
+
+/** True when the header leaves the content open. "Student" can be above IDs. */
+export function isInferable({ match }: Column): boolean {
+  return !match || isNameMatch(match);
 }

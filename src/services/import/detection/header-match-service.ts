@@ -1,18 +1,13 @@
+import { hasDigit, parsePhrases } from '../cell-utils';
+import { AMBIGUOUS_WORDS, OTHER_COLUMN_WORDS } from './header-words';
 import {
-  createAlternation,
-  hasDigit,
-  parsePhrases,
-  splitWords,
-} from '../cell-utils';
-import { HEADER_SYNONYMS } from './header-synonyms';
-import {
-  AMBIGUOUS_WORDS,
-  OTHER_COLUMN_WORDS,
-  STOP_WORDS,
-  STUDENT_WORDS,
-} from './header-words';
+  findKind,
+  isStudentWord,
+  splitHeaderWords,
+  type SynonymKind,
+} from './synonym-service';
 
-export type ColumnKind = keyof typeof HEADER_SYNONYMS | 'other';
+export type ColumnKind = SynonymKind | 'other';
 
 export interface HeaderMatch {
   kind: ColumnKind;
@@ -22,68 +17,29 @@ export interface HeaderMatch {
 
 const NAME_KINDS: ColumnKind[] = ['fullName', 'name', 'firstName', 'lastName'];
 
-/** Any qualifier changes the meaning of these: "Bus No", "Student No". */
+/** Any qualifier changes the meaning of these: "Door No", "Zoom ID". */
 const GENERIC_KINDS: ColumnKind[] = ['id', 'number', 'serial', 'role'];
 
 const MAX_HEADER_LENGTH = 120;
 const MAX_SYNONYM_WORD_COUNT = 4;
-const BRACKETED_TEXT = /\(.*?\)|\[.*?\]/g;
 
-// Possessives, elided articles and gender endings: "'s", "l'", "/a".
-const AFFIXES = /['’]s\b|\bl['’]|\/(a|in)\b/gi;
+// A question number, a bracketed remark, or "as per school records".
+const REMARKS = /^\d+[.)]|\(.*?\)|\[.*?\]|\bas (per|in|on)\b.*/gi;
+const BRACKETED_WORD = /\((\S+)\)/g;
 
-const stopWords = new Set(parsePhrases(STOP_WORDS));
 const ambiguousWords = new Set(parsePhrases(AMBIGUOUS_WORDS));
 const otherColumnWords = new Set(parsePhrases(OTHER_COLUMN_WORDS));
-const studentWords = parsePhrases(STUDENT_WORDS);
-const studentWord = createAlternation(STUDENT_WORDS);
-const studentAffix = new RegExp(`^${studentWord}|${studentWord}$`);
-
-function splitHeaderWords(text: string): string[] {
-  return splitWords(
-    text.replace(AFFIXES, ' ').replace(/#|n\.?°/gi, ' no '),
-  ).filter(word => !stopWords.has(word));
-}
-
-const kindsBySynonym = new Map(
-  Object.entries(HEADER_SYNONYMS).flatMap(([kind, synonyms]) =>
-    synonyms
-      .split(',')
-      .map(
-        synonym =>
-          [splitHeaderWords(synonym).join(''), kind as ColumnKind] as const,
-      ),
-  ),
-);
-
-function removeAffix(text: string, affix: string): string | null {
-  if (text.startsWith(affix)) {
-    return text.slice(affix.length);
-  }
-  return text.endsWith(affix) ? text.slice(0, -affix.length) : null;
-}
-
-function findKind(words: string[]): ColumnKind | undefined {
-  const key = words.join('');
-  if (kindsBySynonym.has(key) || !studentAffix.test(key)) {
-    return kindsBySynonym.get(key);
-  }
-  // Several words can match: "studentsurname" starts with "student" and "students".
-  const kind = studentWords
-    .flatMap(word => removeAffix(key, word) ?? [])
-    .map(remainder => kindsBySynonym.get(remainder || 'name'))
-    .find(Boolean);
-  return kind === 'id' || kind === 'number' ? 'studentId' : kind;
-}
 
 /** Matches the longest synonym within `words`. */
 function matchPartialText(words: string[]): HeaderMatch | null {
-  for (let length = MAX_SYNONYM_WORD_COUNT; length > 0; length -= 1) {
+  // "Name 1" is a value, but "Full name 2" is a header.
+  const minLength = words.some(hasDigit) ? 2 : 1;
+  for (let length = MAX_SYNONYM_WORD_COUNT; length >= minLength; length -= 1) {
     for (let start = 0; start + length <= words.length; start += 1) {
       const phrase = words.slice(start, start + length);
-      const kind =
-        length > 1 ? findKind(phrase) : kindsBySynonym.get(phrase[0]);
-      const isAmbiguous = ambiguousWords.has(phrase.join(''));
+      const key = phrase.join('');
+      const kind = findKind(phrase);
+      const isAmbiguous = ambiguousWords.has(key) || isStudentWord(key);
       if (kind && !isAmbiguous && !GENERIC_KINDS.includes(kind)) {
         return { kind, isExact: false };
       }
@@ -109,20 +65,21 @@ export function isNameHeader(text: string): boolean {
   return isNameMatch(match) && match.isExact;
 }
 
-export function hasStudentWord(text: string): boolean {
-  return studentAffix.test(splitHeaderWords(text).join(''));
-}
-
 /** Classifies `text` as a column header. Null when it is not a known one. */
 export function matchHeader(text: string): HeaderMatch | null {
   if (!text || text.length > MAX_HEADER_LENGTH) {
     return null;
   }
-  const words = splitHeaderWords(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const words = splitHeaderWords(
+    text
+      .replace(BRACKETED_WORD, ' $1')
+      .replace(REMARKS, ' ')
+      .replace(/([a-z])([A-Z])/g, '$1 $2'),
+  );
   const match =
     matchWholeText(text) ??
-    matchWholeText(text.replace(BRACKETED_TEXT, ' ')) ??
-    (hasDigit(text) ? null : matchPartialText(words));
+    matchWholeText(text.replace(REMARKS, ' ')) ??
+    matchPartialText(words);
 
   // "Exam Roll No" and "SIS User ID" keep their kind; "Name (Father)" does not.
   const isUnconditional =

@@ -52,9 +52,10 @@ function scoreRow(rows: TableRow[], rowIndex: number): number {
   });
   const score = Math.max(0, ...cellScores);
   // Otherwise a footer or a student's name could hide the students above it.
-  const maxDataRowsAbove = matches.some(match => match.isExact)
-    ? rows.length - rowIndex + 1
-    : 0;
+  const isConclusive = matches.some(
+    match => match.isExact && (hasSecondMatch || isNameMatch(match)),
+  );
+  const maxDataRowsAbove = isConclusive ? rows.length - rowIndex + 1 : 0;
   if (score === 0 || countDataRowsAbove(rows, rowIndex) > maxDataRowsAbove) {
     return 0;
   }

@@ -9,30 +9,29 @@ export const HEADER_SYNONYMS = {
     last first, first last, last first middle, last first mi,
     first and last name, last name first name, first name last name,
     name and surname, surname and name, surname forename, surname first name,
-    nom complet, nom et prénom, nom et prénoms, noms et prénoms, prénom et nom,
-    vollständiger name, name vorname, vorname name, nachname vorname,
-    vorname nachname, vor und nachname,
-    nombre completo, nombre y apellido, nombre y apellidos, nombres y apellidos,
-    apellido y nombre, apellidos y nombre, apellidos y nombres,
-    nome completo, nome e cognome, cognome e nome, nominativo, volledige naam,
+    nom complet, nom et prénom, nom et prénoms, noms et prénoms,
+    prénom et nom, vollständiger name, name vorname, vorname name,
+    nachname vorname, vorname nachname, vor und nachname, nombre completo,
+    nombre y apellido, nombre y apellidos, nombres y apellidos,
+    apellido y nombre, apellidos y nombre, apellidos y nombres, nome completo,
+    nome e cognome, cognome e nome, nominativo, volledige naam,
     imię i nazwisko, nazwisko i imię, jméno a příjmení, příjmení a jméno,
-    nume și prenume, ad soyad, adı soyadı, ονοματεπώνυμο,
-    фио, піб, фамилия имя, фамилия имя отчество,
-    पूरा नाम, الاسم الكامل, الاسم الثلاثي, الاسم الرباعي, الاسم واللقب`,
+    nume și prenume, ad soyad, adı soyadı, ονοματεπώνυμο, фио, піб,
+    фамилия имя, фамилия имя отчество, पूरा नाम, الاسم الكامل, الاسم الثلاثي,
+    الاسم الرباعي, الاسم واللقب, họ và tên, họ tên, 姓名, 氏名, 名前, 이름, 성명`,
 
   // A whole name or, beside a first or last name column, the other part.
   name: `
     name, names, nom, noms, namen, nombre, nombres, nome, naam, namn, navn,
-    nimi, név, nume, isim, nama, jméno, meno, ime, όνομα, имя, ім'я, име,
-    नाम, नाव, اسم, الاسم, أسماء`,
+    nimi, név, nume, isim, nama, jméno, meno, ime, όνομα, имя, ім'я, име, नाम,
+    नाव, اسم, الاسم, أسماء`,
 
   firstName: `
-    first name, first names, first, name first, fname, given name, given names,
-    given, forename, forenames, christian name,
-    prénom, prénoms, vorname, vornamen, rufname, primer nombre, primeiro nome,
-    nome próprio, voornaam, roepnaam,
-    förnamn, fornavn, etunimi, imię, imiona, keresztnév, prenume, ad, adı,
-    पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
+    first name, first names, first, name first, fname, given name,
+    given names, given, forename, forenames, christian name, prénom, prénoms,
+    vorname, vornamen, rufname, primer nombre, primeiro nome, nome próprio,
+    voornaam, roepnaam, förnamn, fornavn, etunimi, imię, imiona, keresztnév,
+    prenume, ad, adı, पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
 
   middleName: `
     middle name, middle names, middle, mname, middle initial, mi, other names,
@@ -42,21 +41,25 @@ export const HEADER_SYNONYMS = {
 
   lastName: `
     last name, last names, last, name last, lname, surname, surnames,
-    family name, second name,
-    nom de famille, nachname, familienname, zuname, apellido,
-    apellidos, primer apellido, apellido 1, apellido paterno, cognome, cognoms,
-    sobrenome, apelido, último nome, achternaam, familienaam, efternamn,
-    efternavn, etternavn, sukunimi, nazwisko, příjmení, priezvisko, prezime,
-    vezetéknév, soyad, soyadı, επώνυμο, фамилия, прізвище,
-    उपनाम, कुलनाम, अंतिम नाम, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب`,
+    family name, second name, nom de famille, nachname, familienname, zuname,
+    apellido, apellidos, primer apellido, apellido 1, apellido paterno,
+    cognome, cognoms, sobrenome, apelido, último nome, achternaam,
+    familienaam, efternamn, efternavn, etternavn, sukunimi, nazwisko,
+    příjmení, priezvisko, prezime, vezetéknév, soyad, soyadı, επώνυμο,
+    фамилия, прізвище, उपनाम, कुलनाम, अंतिम नाम, اسم العائلة, الاسم الأخير,
+    الاسم العائلي, اللقب`,
 
   secondLastName: 'segundo apellido, apellido 2, apellido materno',
+
+  // Replaces a missing first name.
+  shortName:
+    'preferred name, preferred first name, nickname, known as, initials',
 
   roll: `
     roll, roll no, roll nos, roll number, roll num, roll id, rno, class roll,
     class roll no, class no, class number, número de lista, no de lista,
-    número de chamada, nr w dzienniku, numer w dzienniku,
-    रोल, रोल नंबर, रोल नम्बर, रोल नं, रोल संख्या, अनुक्रमांक, رقم الجلوس`,
+    número de chamada, nr w dzienniku, numer w dzienniku, रोल, रोल नंबर,
+    रोल नम्बर, रोल नं, रोल संख्या, अनुक्रमांक, رقم الجلوس`,
 
   studentId: `
     sis id, sis user id, org defined id, id number, identifier, sid, upn, usn,
@@ -66,12 +69,13 @@ export const HEADER_SYNONYMS = {
     registration no, registration number, registration id, register no,
     register number, reg no, regd no, regn no, reg number, reg id, index no,
     index number, matric no, matric number, matriculation number, gr no,
-    hall ticket no, hall ticket number, university id, matricule, ine,
-    matrikelnummer, matrikelnr, matrícula, matricola, expediente, legajo, nia,
-    stamnummer, nr albumu, numer albumu, nr indeksu, numer indeksu, okul no,
+    hall ticket no, hall ticket number, university id, school id, college id,
+    registration, exam no, exam number, matricule, ine, matrikelnummer,
+    matrikelnr, matrícula, matricola, expediente, legajo, nia, stamnummer,
+    stamnr, nr albumu, numer albumu, nr indeksu, numer indeksu, okul no,
     αριθμός μητρώου, номер зачетной книжки, प्रवेश संख्या, प्रवेश क्रमांक,
     नामांकन संख्या, पंजीकरण संख्या, رقم القيد, رقم التسجيل, الرقم الجامعي,
-    الرقم الأكاديمي`,
+    الرقم الأكاديمي, 学号, 學號, 学籍番号, 학번`,
 
   id: `
     id, id no, uid, user id, code, identifiant, kennung, código, codice,

@@ -7,15 +7,15 @@ export const STOP_WORDS = `
 export const STUDENT_WORDS = `
   student, students, pupil, pupils, learner, learners, candidate, candidates,
   child, childs, children, participant, participants, trainee, trainees,
-  attendee, attendees, member, members, scholar, employee, player, stu, stud,
-  élève, élèves, étudiant, étudiante, étudiants, apprenant, stagiaire,
-  schüler, schülers, schülerin, schülerinnen, teilnehmer, teilnehmerin,
-  alumno, alumna, alumnos, alumnado, estudiante, estudiantes, alumne,
-  aluno, aluna, alunos, estudante, alunno, alunna, alunni, studente, studenti,
-  allievo, leerling, leerlingen, elev, elevens, oppilas, uczeń, ucznia, žák,
-  tanuló, öğrenci, öğrencinin, μαθητής, μαθητή, ученик, ученика, учащегося,
-  студент, студента, учень, учня, छात्र, छात्रा, विद्यार्थी,
-  طالب, الطالب, الطالبة, الطلاب, التلميذ`;
+  attendee, attendees, member, members, scholar, employee, staff, delegate,
+  athlete, player, stu, stud, élève, élèves, étudiant, étudiante, étudiants,
+  apprenant, stagiaire, schüler, schülers, schülerin, schülerinnen,
+  teilnehmer, teilnehmerin, alumno, alumna, alumnos, alumnado, estudiante,
+  estudiantes, alumne, aluno, aluna, alunos, estudante, alunno, alunna,
+  alunni, studente, studenti, allievo, leerling, leerlingen, elev, elevens,
+  oppilas, uczeń, ucznia, žák, tanuló, öğrenci, öğrencinin, μαθητής, μαθητή,
+  ученик, ученика, учащегося, студент, студента, учень, учня, छात्र, छात्रा,
+  विद्यार्थी, طالب, الطالب, الطالبة, الطلاب, التلميذ`;
 
 /** A header with one of these words describes neither the name nor the ID. */
 export const OTHER_COLUMN_WORDS = `
@@ -29,22 +29,23 @@ export const OTHER_COLUMN_WORDS = `
   attendance, present, absent, fee, fees, amount, balance, email, mail, phone,
   mobile, tel, telephone, whatsapp, address, city, zip, postcode, pincode,
   aadhaar, aadhar, bank, bus, locker, date, dob, birth, birthday, age, gender,
-  sex, status, timestamp, remarks, notes, comments, signature,
-  père, mère, responsable, professeur, utilisateur, classe, groupe, école,
-  sexe, naissance, note, vater, vaters, mutter, eltern, erziehungsberechtigte,
-  lehrer, benutzername, klasse, kurs, schule, geschlecht, geburtsdatum, plz,
-  telefon, adresse, padre, madre, apoderado, profesor, docente, usuario, curso,
-  grupo, escuela, sexo, fecha, edad, teléfono, correo, nota, genitore, utente,
-  nascita, voto, pai, mãe, responsável, encarregado, turma, escola, ouder,
-  klas, klasa, rodzica, класс, группа, родителя, телефон,
-  पिता, माता, अभिभावक, शिक्षक, कक्षा, विद्यालय, मोबाइल, जन्म,
-  الأب, الأم, ولي, المعلم, المستخدم, الصف, الفصل, المدرسة, الهاتف, الجوال`;
+  sex, status, timestamp, remarks, notes, comments, signature, mon, tue, wed,
+  monday, tuesday, wednesday, père, mère, responsable, professeur,
+  utilisateur, classe, groupe, école, sexe, naissance, note, vater, vaters,
+  mutter, eltern, erziehungsberechtigte, lehrer, benutzername, klasse, kurs,
+  schule, geschlecht, geburtsdatum, plz, telefon, adresse, padre, madre,
+  apoderado, profesor, docente, usuario, curso, grupo, escuela, sexo, fecha,
+  edad, teléfono, correo, nota, genitore, utente, nascita, voto, pai, mãe,
+  responsável, encarregado, turma, escola, ouder, klas, klasa, rodzica, класс,
+  группа, родителя, телефон, पिता, माता, अभिभावक, शिक्षक, कक्षा, विद्यालय,
+  मोबाइल, जन्म, الأب, الأم, ولي, المعلم, المستخدم, الصف, الفصل, المدرسة,
+  الهاتف, الجوال`;
 
 /** Headers that are also people's names, so that one alone proves nothing. */
 export const AMBIGUOUS_WORDS = `
   first, last, middle, given, roll, rolle, rola, row, no, mi, sr, sid, nia,
   ine, ad, adı, ime, nimi, név, nama, meno, code, player, child, childs,
-  schüler, scholar, طالب, م, ت`;
+  schüler, scholar, stu, stud, طالب, أسماء, م, ت`;
 
 /** Values that stand for a missing number. */
 export const MISSING_VALUE_WORDS = `
@@ -53,14 +54,15 @@ export const MISSING_VALUE_WORDS = `
 
 /** Single words that fill a column but are not part of a name. */
 export const CATEGORY_WORDS = `
-  male, female, boy, girl, yes, no, present, absent, late, active, inactive,
-  paid, unpaid, red, green, blue, yellow`;
+  student, male, female, boy, girl, yes, no, present, absent, late, active,
+  inactive, paid, unpaid, red, green, blue, yellow`;
 
 /** Words that mark a title above a list that has no header. */
 export const TITLE_WORDS = `
   list, roster, register, attendance, students, names, class, section, grade,
   year, term, semester, session, period, batch, course, subject, teacher,
-  school, academy, college, university, institute, department, club, vidyalaya,
-  liste, classe, école, lycée, klasse, klassenliste, schule, gymnasium, lista,
-  listado, clase, curso, colegio, escuela, elenco, scuola, turma, escola, klas,
-  klasa, список, класс, школа, सूची, कक्षा, विद्यालय, قائمة, كشف, الصف, مدرسة`;
+  school, academy, college, university, institute, department, club,
+  vidyalaya, liste, classe, école, lycée, klasse, klassenliste, schule,
+  gymnasium, lista, listado, clase, curso, colegio, escuela, elenco, scuola,
+  turma, escola, klas, klasa, список, класс, школа, सूची, कक्षा, विद्यालय,
+  قائمة, كشف, الصف, مدرسة`;

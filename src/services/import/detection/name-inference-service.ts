@@ -30,11 +30,15 @@ const categoryWords = new Set(parsePhrases(CATEGORY_WORDS));
 /** Whether `column` holds varied single words, as first or last names do. */
 export function isNamePartColumn(rows: TableRow[], column: number): boolean {
   const values = getColumnValues(rows, column);
+  const distinctCount = new Set(values).size;
+  const isVaried =
+    distinctCount * 2 >= values.length &&
+    (distinctCount > 1 || values.length === 1);
   return (
     isMajority(rows, row => isNameLike(getCell(row, column))) &&
     isMajority(values, isSingleWord) &&
     !isMajority(values, value => categoryWords.has(foldPhrase(value))) &&
-    new Set(values).size * 2 > values.length
+    isVaried
   );
 }
 
@@ -52,16 +56,17 @@ function scoreName(text: string): number {
 
 /** Groups adjacent name parts. Every other column is a group of one. */
 function groupNameParts(rows: TableRow[], columns: number[]): number[][] {
-  const partColumns = columns.filter(
-    column =>
-      isNamePartColumn(rows, column) &&
-      !isMajority(getColumnValues(rows, column), isLowerCase),
-  );
+  const partColumns = columns.filter(column => isNamePartColumn(rows, column));
+  // Separates a username from the name beside it.
+  const isLowerCaseColumn = (column: number): boolean =>
+    isMajority(getColumnValues(rows, column), isLowerCase);
   const groups: number[][] = [];
   for (const column of columns) {
     const group = groups.at(-1);
     const isContinuation =
-      partColumns.includes(column) && partColumns.includes(column - 1);
+      partColumns.includes(column) &&
+      partColumns.includes(column - 1) &&
+      isLowerCaseColumn(column) === isLowerCaseColumn(column - 1);
     if (group && isContinuation && group.length < MAX_NAME_PART_COUNT) {
       group.push(column);
     } else {

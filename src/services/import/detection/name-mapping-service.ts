@@ -1,9 +1,15 @@
-import { hasLetter, isNameLike, splitWords } from '../cell-utils';
+import { isNameLike, isSingleWord, splitWords } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import { getCell, isMajority, listColumns } from '../table-utils';
-import { findColumn, listInferableColumns, type Column } from './column-utils';
+import {
+  findColumn,
+  isInferable,
+  listIndices,
+  type Column,
+} from './column-utils';
 import { isNameMatch } from './header-match-service';
 import { inferNameColumns, isNamePartColumn } from './name-inference-service';
+import { hasStudentWord } from './synonym-service';
 
 /** Whether the names in `column` already include those in `partColumn`. */
 function includesPart(
@@ -43,22 +49,36 @@ function findNameColumns(rows: TableRow[], columns: Column[]): number[] {
     return [name];
   }
   return [
-    firstName ?? name,
+    firstName ?? name ?? findColumn(columns, 'shortName'),
     findColumn(columns, 'middleName'),
     lastName ?? name,
     findColumn(columns, 'secondLastName'),
   ].filter(column => column !== undefined);
 }
 
+function hasExactHeader({ match }: Column): boolean {
+  return match?.isExact ?? false;
+}
+
+function hasWholeNames({ match, values }: Column): boolean {
+  return (
+    match?.kind === 'name' && match.isExact && !isMajority(values, isSingleWord)
+  );
+}
+
 /** The columns that form the name, in first, middle, last order. */
 export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
   // A "Student" column can hold IDs, and a "Full name" column can be empty.
   const textColumns = columns.filter(({ match, values }) =>
-    match?.kind === 'name'
-      ? isMajority(values, isNameLike)
-      : values.some(hasLetter),
+    match?.kind === 'name' ? isMajority(values, isNameLike) : values.length > 0,
   );
-  const textNameColumns = findNameColumns(rows, textColumns);
+  // Beside a whole name, a partial match such as "Sponsor Surname" is irrelevant.
+  const textNameColumns = findNameColumns(
+    rows,
+    textColumns.some(hasWholeNames)
+      ? textColumns.filter(hasExactHeader)
+      : textColumns,
+  );
   if (textNameColumns.length > 0) {
     return textNameColumns;
   }
@@ -66,8 +86,14 @@ export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
   if (columns.filter(({ header }) => header).length <= 1) {
     return inferNameColumns(rows, listColumns(rows));
   }
-  const exactColumns = columns.filter(({ match }) => match?.isExact);
-  return exactColumns.some(({ match }) => isNameMatch(match))
-    ? findNameColumns(rows, exactColumns)
-    : inferNameColumns(rows, listInferableColumns(columns));
+  const exactColumns = columns.filter(hasExactHeader);
+  if (exactColumns.some(({ match }) => isNameMatch(match))) {
+    return findNameColumns(rows, exactColumns);
+  }
+  const inferableColumns = textColumns.filter(
+    column =>
+      isInferable(column) ||
+      (column.match?.kind === 'other' && hasStudentWord(column.header)),
+  );
+  return inferNameColumns(rows, listIndices(inferableColumns));
 }

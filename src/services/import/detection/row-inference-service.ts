@@ -2,6 +2,7 @@ import {
   foldPhrase,
   hasDigit,
   hasLetter,
+  isSingleWord,
   parsePhrases,
   splitWords,
 } from '../cell-utils';
@@ -9,6 +10,7 @@ import type { RowLayout, TableRow } from '../import-types';
 import {
   countFilledCells,
   getCell,
+  getColumnValues,
   getFirstValue,
   isMajority,
   joinCells,
@@ -16,11 +18,18 @@ import {
 } from '../table-utils';
 import { mapColumns } from './column-mapping-service';
 import { matchHeader } from './header-match-service';
-import { MISSING_VALUE_WORDS, TITLE_WORDS } from './header-words';
+import {
+  CATEGORY_WORDS,
+  MISSING_VALUE_WORDS,
+  TITLE_WORDS,
+} from './header-words';
+import { isNamePartColumn } from './name-inference-service';
 import { isIdentifier } from './roll-inference-service';
 
 const titleWords = new Set(parsePhrases(TITLE_WORDS));
-const missingValueWords = new Set(parsePhrases(MISSING_VALUE_WORDS));
+const valueWords = new Set(
+  parsePhrases(`${MISSING_VALUE_WORDS},${CATEGORY_WORDS}`),
+);
 
 /** A first student may lack a roll number, so a title needs further evidence. */
 function countTitleRows(rows: TableRow[]): number {
@@ -67,16 +76,23 @@ function startsWithHeader([firstRow, ...otherRows]: TableRow[]): boolean {
   const isHeaderText = (cell: string): boolean =>
     hasLetter(cell) &&
     !isNumberOrEmail(cell) &&
-    !missingValueWords.has(foldPhrase(cell));
+    !valueWords.has(foldPhrase(cell));
   if (cells.length > 0) {
     return countFilledCells(firstRow) > 1 && cells.every(isHeaderText);
   }
-  // "Gender" above "F" and "M".
-  return firstRow.cells.some(
-    (cell, column) =>
-      matchHeader(cell)?.kind === 'other' &&
-      isMajority(otherRows, row => getCell(row, column).length === 1),
-  );
+  // "Team" above "Red" and "Blue", but not the surname "House" above others.
+  const isKnownHeader = (cell: string): boolean =>
+    isSingleWord(cell) && matchHeader(cell)?.kind === 'other';
+  return firstRow.cells.some((cell, column) => {
+    const values = getColumnValues(otherRows, column);
+    return (
+      isHeaderText(cell) &&
+      isKnownHeader(cell) &&
+      otherRows.length > 0 &&
+      !values.some(isKnownHeader) &&
+      !isNamePartColumn(otherRows, column)
+    );
+  });
 }
 
 /** Finds the titles and any header of a table that has no known header. */

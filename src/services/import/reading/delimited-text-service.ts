@@ -52,10 +52,13 @@ export function readDelimitedText(fileText: string): Table {
           rowNumber,
         );
       }
-      const cellTexts = rejoinSplitNames(data, dialect).map(cell =>
-        cell.replace(TEXT_FORMULA, '$1'),
-      );
-      appendRow(rows, rowNumber, cellTexts);
+      // Excel can export a million empty rows.
+      if (data.some(Boolean)) {
+        const cellTexts = rejoinSplitNames(data, dialect).map(cell =>
+          cell.replace(TEXT_FORMULA, '$1'),
+        );
+        appendRow(rows, rowNumber, cellTexts);
+      }
     },
   });
   return { rows, sheetName: null };

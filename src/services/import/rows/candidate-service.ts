@@ -12,35 +12,11 @@ import type {
 } from '../import-types';
 import { getCell, joinCells } from '../table-utils';
 import { getNonStudentReason, type RowTexts } from './non-student-service';
+import { stackSideBySideLists } from './side-by-side-service';
 
 // Exports add these so that a spreadsheet treats the number as text.
 const ROLL_NUMBER_PREFIX = /^[#'] ?/;
-const NUMBERED_NAME = /^(\d+)(?:[.)]| -) ?(\D.*)$/;
-
-/** Moves a list that continues under the same headers to the right below the first. */
-function stackSideBySideLists(
-  rows: TableRow[],
-  headers: string[],
-  { nameColumns, rollColumn }: ColumnMapping,
-): TableRow[] {
-  if (rollColumn === null) {
-    return rows;
-  }
-  const columns = [...nameColumns, rollColumn];
-  const offsets = [...headers.keys()].filter(offset =>
-    columns.every(
-      column => headers[column] && headers[column + offset] === headers[column],
-    ),
-  );
-  if (offsets.length < 2) {
-    return rows;
-  }
-  return offsets
-    .flatMap(offset =>
-      rows.map(row => ({ ...row, cells: row.cells.slice(offset) })),
-    )
-    .filter(row => joinCells(row, columns));
-}
+const LIST_ITEM = /^(?:(\d+)[.) -]+|[-•] ?)(\p{L}.*)$/u;
 
 function readFields(
   row: TableRow,
@@ -48,8 +24,10 @@ function readFields(
 ): Pick<RowTexts, 'name' | 'rollNo'> {
   const name = joinCells(row, nameColumns);
   if (rollColumn === null) {
-    const match = name.match(NUMBERED_NAME);
-    return match ? { name: match[2], rollNo: match[1] } : { name, rollNo: '' };
+    const match = name.match(LIST_ITEM);
+    return match
+      ? { name: match[2], rollNo: match[1] ?? '' }
+      : { name, rollNo: '' };
   }
   const rollNo = normalizeText(getCell(row, rollColumn));
   return { name, rollNo: rollNo.replace(ROLL_NUMBER_PREFIX, '') };

@@ -4,13 +4,13 @@
 /** Values of a role column. Alone in a name cell, they mark a signature line. */
 export const NON_STUDENT_ROLES = `
   teacher, teachers, editingteacher, headteacher, headmaster, headmistress,
-  principal, hod, coordinator, instructor, professor, lecturer, tutor, trainer,
-  faculty, staff, assistant, aide, administrator, admin, manager, designer,
-  grader, observer, organizer, proctor, invigilator, examiner, parent,
-  guardian, relative, enseignant, enseignante, professeur, directeur, lehrer,
-  lehrerin, lehrkraft, klassenlehrer, klassenlehrerin, dozent, profesor,
-  profesora, professora, docente, director, insegnante, docent, leraar,
-  nauczyciel, учитель, преподаватель, शिक्षक, अध्यापक, प्रधानाचार्य,
+  principal, hod, coordinator, instructor, professor, lecturer, tutor,
+  trainer, faculty, staff, assistant, aide, administrator, admin, manager,
+  designer, grader, observer, organizer, proctor, invigilator, examiner,
+  parent, guardian, relative, enseignant, enseignante, professeur, directeur,
+  lehrer, lehrerin, lehrkraft, klassenlehrer, klassenlehrerin, dozent,
+  profesor, profesora, professora, docente, director, insegnante, docent,
+  leraar, nauczyciel, учитель, преподаватель, शिक्षक, अध्यापक, प्रधानाचार्य,
   معلم, المعلم, المعلمة, مدرس, المدير`;
 
 /** Roles that are also names, and so count in a role column only. */
@@ -19,20 +19,20 @@ export const AMBIGUOUS_ROLES = 'ta, guest, owner';
 /** A label when the cell has only these words, LABEL_QUALIFIERS and numbers. */
 export const LABEL_WORDS = `
   total, totals, subtotal, count, average, averages, avg, median, maximum,
-  minimum, highest, lowest, percentage, summary, strength, points, marks, score,
-  date, present, absent, absentees, attendance, boys, girls, male, female,
-  students, pupils, sign, signed, remarks, note, notes, weight, posting,
-  continued, effectif, moyenne, garçons, filles, élèves, summe, gesamt,
-  insgesamt, anzahl, durchschnitt, datum, jungen, mädchen, promedio, fecha,
-  alumnos, estudiantes, totale, alunni, alunos, totaal, aantal, gemiddelde,
-  totalt, razem, toplam, итого, всего, कुल, योग, दिनांक,
-  المجموع, مجموع, الإجمالي, إجمالي, العدد, عدد, التاريخ`;
+  minimum, highest, lowest, percentage, summary, strength, points, marks,
+  score, date, present, absent, absentees, attendance, boys, girls, male,
+  female, students, pupils, sign, signed, remarks, note, notes, weight,
+  posting, continued, effectif, moyenne, garçons, filles, élèves, summe,
+  gesamt, insgesamt, anzahl, durchschnitt, datum, jungen, mädchen, promedio,
+  fecha, alumnos, estudiantes, totale, alunni, alunos, totaal, aantal,
+  gemiddelde, totalt, razem, toplam, итого, всего, कुल, योग, दिनांक, المجموع,
+  مجموع, الإجمالي, إجمالي, العدد, عدد, التاريخ`;
 
 export const LABEL_QUALIFIERS = `
-  no, number, grand, sub, overall, daily, class, section, subject, form, course,
-  student, roll, enrolled, records, rows, possible, max, min, due, manual, head,
-  vice, général, generale, classe, schüler, leerlingen,
-  छात्र, विद्यार्थी, संख्या, कक्षा, الطلاب, الكلي`;
+  no, number, grand, sub, overall, daily, class, section, subject, form,
+  course, student, roll, enrolled, records, rows, possible, max, min, due,
+  manual, head, vice, général, generale, classe, schüler, leerlingen, छात्र,
+  विद्यार्थी, संख्या, कक्षा, الطلاب, الكلي`;
 
 /** Ignored, except as the first word, where they are initials or given names. */
 export const LABEL_CONNECTORS = 'of, the, in, on, s, de, des, d, la, der';
@@ -45,9 +45,9 @@ export const LABEL_PREFIXES = `
   signature, signatures, class teacher, head of, total no, total number,
   prepared by, checked by, verified by, approved by, submitted by, signed by,
   printed, generated, exported, downloaded, report generated, last updated,
-  end of, this is, out of, unterschrift, erstellt am,
-  gedruckt am, édité le, imprimé le, fait à, firma, assinatura, handtekening,
-  podpis, подпись, हस्ताक्षर, توقيع, التوقيع`;
+  end of, this is, out of, unterschrift, erstellt am, gedruckt am, édité le,
+  imprimé le, fait à, firma, assinatura, handtekening, podpis, подпись,
+  हस्ताक्षर, توقيع, التوقيع`;
 
 /** A label whatever precedes. */
 export const LABEL_SUFFIXES = 'signature, हस्ताक्षर, previewuser';
@@ -56,6 +56,10 @@ export const LABEL_SUFFIXES = 'signature, हस्ताक्षर, previewus
 export const HEADING_WORDS = `
   class, section, group, grade, year, batch, division, period, semester, room,
   classe, groupe, klasse, gruppe, seite, grupo, página, turma, कक्षा, الصف`;
+
+/** A sentence when one of these has words on both sides. */
+export const SENTENCE_WORDS =
+  'is, are, have, has, must, should, with, not, for, from';
 
 /** Accounts that a gradebook creates, and gives an ID like any student's. */
 export const GENERATED_ACCOUNT_NAMES = ['Student, Test'];

@@ -1,10 +1,12 @@
 import {
   createAlternation,
+  foldPhrase,
   hasDigit,
   hasLetter,
   parsePhrases,
   splitWords,
 } from '../cell-utils';
+import { MISSING_VALUE_WORDS } from '../detection/header-words';
 import {
   AMBIGUOUS_ROLES,
   GENERATED_ACCOUNT_NAMES,
@@ -16,6 +18,7 @@ import {
   LABEL_SUFFIXES,
   LABEL_WORDS,
   NON_STUDENT_ROLES,
+  SENTENCE_WORDS,
 } from './non-student-labels';
 
 export const LABEL_REASON = 'Not a student';
@@ -28,6 +31,10 @@ export interface RowTexts {
   serial: string;
 }
 
+// Excel writes "?" for each letter that the encoding of a plain CSV lacks.
+const SUBSTITUTED_LETTER = /\?[?\p{L}]/u;
+
+const missingValueWords = new Set(parsePhrases(MISSING_VALUE_WORDS));
 const roleWords = new Set(
   parsePhrases(`${NON_STUDENT_ROLES},${AMBIGUOUS_ROLES}`),
 );
@@ -40,6 +47,7 @@ const labelPattern = new RegExp(
     `^${createAlternation(LABEL_PREFIXES)}( |$)`,
     ` ${createAlternation(LABEL_SUFFIXES)}$`,
     `^${createAlternation(HEADING_WORDS)} (\\d|([ivx]+|.)( .)?$)`,
+    ` ${createAlternation(SENTENCE_WORDS)} `,
     '^page \\d',
   ].join('|'),
 );
@@ -71,13 +79,16 @@ function isLabelRow(
   }
   // Beside a name, a text with a digit is an ID, such as "STAFF-001".
   const isLabelCell = (text: string): boolean =>
-    hasLetter(text) && !(name && hasDigit(text)) && isLabel(text);
+    hasLetter(text) &&
+    !(name && hasDigit(text)) &&
+    !missingValueWords.has(foldPhrase(text)) &&
+    isLabel(text);
   if ([rollNo, serial].some(isLabelCell)) {
     return true;
   }
-  // In "Total, 30", the roll number column holds the count.
-  const hasRollNumber = hasDigit(rollNo) && rollNo !== String(studentCount);
-  return !hasRollNumber && isLabel(name);
+  // In "Girls, 14" and "Total, 30", the roll number column holds a count.
+  const isCount = /^[1-9]\d*$/.test(rollNo) && Number(rollNo) <= studentCount;
+  return (isCount || !hasDigit(rollNo)) && isLabel(name);
 }
 
 /** Null for a student. `studentCount` is the number of students above the row. */
@@ -88,6 +99,9 @@ export function getNonStudentReason(
   const { name, role } = texts;
   if (isLabelRow(texts, studentCount)) {
     return LABEL_REASON;
+  }
+  if (SUBSTITUTED_LETTER.test(name)) {
+    return 'Letters are missing. Save the list as "CSV UTF-8" or .xlsx';
   }
   if (name && !hasLetter(name)) {
     return 'Name has no letters';
