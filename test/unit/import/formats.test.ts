@@ -126,6 +126,15 @@ describe('delimited text', () => {
     ]);
   });
 
+  test.each(['#N/A', '#DIV/0!', '#NAME?'])(
+    'reads %s as an empty cell',
+    value => {
+      expect(listAddedStudents(`Name,Roll\nAna,${value}\n${value},2`)).toEqual([
+        'Ana',
+      ]);
+    },
+  );
+
   test('counts titles and blank rows in row numbers', () => {
     const rows = previewRows('Class 7\n\nName\nAna Ruiz\n\nBen Okoro');
     expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
@@ -150,6 +159,7 @@ describe('rejected files', () => {
       'parseError',
     ],
     ['only delimiters', ',,\n,,\n', 'noDataRows'],
+    ['only a roll column', 'Roll\n31\n32', 'noDataRows'],
     ['only numbers', '1,71\n2,94', 'noDataRows'],
     [
       'an empty template',

@@ -67,6 +67,7 @@ test.each(['Total', 'Test Student', 'Principal'])(
 
 test.each([
   'Name,Roll\nAna Ruiz,7\nTotal,1',
+  'Name,Roll\nAna Ruiz,7\nTotal,7',
   'Name,Roll\nAna Ruiz,7\nDate:,12/03/2027',
   'Name,Roll\nAna Ruiz,7\nPrepared by,Mrs Hale',
   'Roll,Name\n7,Ana Ruiz\nTotal,1',

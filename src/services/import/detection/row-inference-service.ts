@@ -78,7 +78,10 @@ function startsWithHeader([firstRow, ...otherRows]: TableRow[]): boolean {
     !isNumberOrEmail(cell) &&
     !valueWords.has(foldPhrase(cell));
   if (cells.length > 0) {
-    return countFilledCells(firstRow) > 1 && cells.every(isHeaderText);
+    // A lone unknown word is a first student whose other cells are missing.
+    const isLoneName =
+      countFilledCells(firstRow) === 1 && !matchHeader(cells[0]);
+    return !isLoneName && cells.every(isHeaderText);
   }
   // "Team" above "Red" and "Blue", but not the surname "House" above others.
   const isKnownHeader = (cell: string): boolean =>

@@ -13,6 +13,9 @@ const PADDING_BEFORE_QUOTE = /(^|[,;\t]) +(?="[^"])/gm;
 // Exports write ="007" so that Excel shows the leading zeros.
 const TEXT_FORMULA = /^="(.*)"$/;
 
+// A failed formula, such as #N/A or #DIV/0!, as Excel exports it.
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+
 /** Restores an unquoted "Last, First" that made the row wider than the table. */
 function rejoinSplitNames(
   cells: string[],
@@ -55,7 +58,7 @@ export function readDelimitedText(fileText: string): Table {
       // Excel can export a million empty rows.
       if (data.some(Boolean)) {
         const cellTexts = rejoinSplitNames(data, dialect).map(cell =>
-          cell.replace(TEXT_FORMULA, '$1'),
+          cell.replace(TEXT_FORMULA, '$1').replace(FORMULA_ERROR, ''),
         );
         appendRow(rows, rowNumber, cellTexts);
       }

@@ -11,7 +11,11 @@ import type {
   TableRow,
 } from '../import-types';
 import { getCell, joinCells } from '../table-utils';
-import { getNonStudentReason, type RowTexts } from './non-student-service';
+import {
+  getNonStudentReason,
+  type RowTexts,
+  type RunningTotals,
+} from './non-student-service';
 import { stackSideBySideLists } from './side-by-side-service';
 
 // Exports add these so that a spreadsheet treats the number as text.
@@ -51,7 +55,7 @@ export function extractCandidates(
       !hasDigit(getCell(row, layout.rollColumn)) &&
       layout.nameColumns.every(column => isNameHeader(getCell(row, column))));
 
-  let studentCount = 0;
+  const totals: RunningTotals = { studentCount: 0, rollNumberSum: 0 };
   return stackSideBySideLists(dataRows, headers, layout)
     .filter(row => !isRepeatedHeader(row))
     .map(row => {
@@ -61,10 +65,11 @@ export function extractCandidates(
       const validation = validateStudentFields({ name, rollNo });
       const nonStudentReason = getNonStudentReason(
         { name, rollNo, role, serial },
-        studentCount,
+        totals,
       );
       if (name && !nonStudentReason) {
-        studentCount += 1;
+        totals.studentCount += 1;
+        totals.rollNumberSum += Number(rollNo) || 0;
       }
       return {
         rowNumber: row.rowNumber,

@@ -31,6 +31,12 @@ export interface RowTexts {
   serial: string;
 }
 
+/** Accumulated over the students above a row. */
+export interface RunningTotals {
+  studentCount: number;
+  rollNumberSum: number;
+}
+
 // Excel writes "?" for each letter that the encoding of a plain CSV lacks.
 const SUBSTITUTED_LETTER = /\?[?\p{L}]/u;
 
@@ -70,9 +76,23 @@ function isLabel(text: string): boolean {
   );
 }
 
+/** True for the count in "Girls, 14" and for the sum in an Excel total row. */
+function isAggregate(
+  text: string,
+  { studentCount, rollNumberSum }: RunningTotals,
+): boolean {
+  const value = Number(text);
+  const isNextRollNumber = value === studentCount + 1;
+  return (
+    /^[1-9]\d*$/.test(text) &&
+    !isNextRollNumber &&
+    (value <= studentCount || value === rollNumberSum)
+  );
+}
+
 function isLabelRow(
   { name, rollNo, serial }: RowTexts,
-  studentCount: number,
+  totals: RunningTotals,
 ): boolean {
   if (name.endsWith(':') || GENERATED_ACCOUNT_NAMES.includes(name)) {
     return true;
@@ -86,18 +106,16 @@ function isLabelRow(
   if ([rollNo, serial].some(isLabelCell)) {
     return true;
   }
-  // In "Girls, 14" and "Total, 30", the roll number column holds a count.
-  const isCount = /^[1-9]\d*$/.test(rollNo) && Number(rollNo) <= studentCount;
-  return (isCount || !hasDigit(rollNo)) && isLabel(name);
+  return (isAggregate(rollNo, totals) || !hasDigit(rollNo)) && isLabel(name);
 }
 
-/** Null for a student. `studentCount` is the number of students above the row. */
+/** Null for a student. */
 export function getNonStudentReason(
   texts: RowTexts,
-  studentCount: number,
+  totals: RunningTotals,
 ): string | null {
   const { name, role } = texts;
-  if (isLabelRow(texts, studentCount)) {
+  if (isLabelRow(texts, totals)) {
     return LABEL_REASON;
   }
   if (SUBSTITUTED_LETTER.test(name)) {
