@@ -1,4 +1,4 @@
-import { pickItem, type RandomSource } from './random';
+import { pickIndex, pickItem, type RandomSource } from './random';
 
 const FIRST_NAMES = `Aarav Aisha Amara Ananya Anil Arjun Ben Camila Chen Chetan
   Chloé Daniel Diya Elena Emeka Emma Farhan Fatima Grace Hana Hugo Imran Ingrid
@@ -18,4 +18,22 @@ const LAST_NAMES = `Adams Ali Andersson Aziz Banerjee Carter Cherian Cohen Costa
 
 export function generateName(getRandom: RandomSource): string {
   return `${pickItem(getRandom, FIRST_NAMES)} ${pickItem(getRandom, LAST_NAMES)}`;
+}
+
+/** Uses every first name before repeating one. */
+export function generateNames(
+  getRandom: RandomSource,
+  nameCount: number,
+): string[] {
+  const unusedNames: string[] = [];
+  return Array.from({ length: nameCount }, () => {
+    if (unusedNames.length === 0) {
+      unusedNames.push(...FIRST_NAMES);
+    }
+    const [firstName] = unusedNames.splice(
+      pickIndex(getRandom, unusedNames.length),
+      1,
+    );
+    return `${firstName} ${pickItem(getRandom, LAST_NAMES)}`;
+  });
 }

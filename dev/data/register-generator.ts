@@ -9,7 +9,7 @@ import type {
   Timestamp,
 } from '../../src/types/entities';
 import { addDays } from '../../src/utils/date-utils';
-import { generateName } from './names';
+import { generateNames } from './names';
 import { createRandomSource, pickIndex, type RandomSource } from './random';
 
 export interface ClassOptions {
@@ -25,6 +25,8 @@ export interface ClassOptions {
   joinDateIndexes?: Record<number, number>;
   /** Maps a student index to the index in `dates` of their withdrawal. */
   withdrawalDateIndexes?: Record<number, number>;
+  /** Maps an index in `dates` to a multiplier of that day's attendance. */
+  rateFactors?: Record<number, number>;
 }
 
 /** The last `dateCount` dates up to `lastDate` that fall on `isoWeekdays`. */
@@ -79,9 +81,7 @@ function generateClass(
     updatedAt: createdAt,
   };
 
-  const names = Array.from({ length: options.studentCount }, () =>
-    generateName(getRandom),
-  );
+  const names = generateNames(getRandom, options.studentCount);
   const enrolments = names.sort().map((name, index) => {
     const startIndex = options.joinDateIndexes?.[index] ?? 0;
     const endIndex = options.withdrawalDateIndexes?.[index] ?? dates.length;
@@ -106,7 +106,10 @@ function generateClass(
     const marked = enrolments.filter(
       ({ startIndex, endIndex }) => startIndex <= index && index < endIndex,
     );
-    const present = marked.filter(({ rate }) => getRandom() < rate);
+    const rateFactor = options.rateFactors?.[index] ?? 1;
+    const present = marked.filter(
+      ({ rate }) => getRandom() < rate * rateFactor,
+    );
     return {
       id: generateId(getRandom),
       classId: classGroup.id,

@@ -40,7 +40,7 @@ test('class report @tablet', async ({ page, captureScreen }) => {
 
 test('student report', async ({ page, captureScreen }) => {
   await openClass(page, 'Physics 11B');
-  await pressButton(page, /^Ananya Shah,/);
+  await pressButton(page, /Roll 3 ·/);
   await pressButton(page, 'Export PDF');
   await getControl(page, 'radio', 'All months').click();
   await captureScreen('export-student');

@@ -19,7 +19,7 @@ test('search results @tablet', async ({ page, captureScreen }) => {
     'name-and-class': 'an 11b',
     'roll-number': '26ch01',
     'no-matches': 'zzzz',
-    'archived-better': 'aara',
+    'archived-better': 'sofia shah',
     'archived-only': 'physics 10a',
   })) {
     await enterText(page, SEARCH_FIELD, query);

@@ -15,12 +15,12 @@ test('typing starts at once, one tap opens a result, and back keeps the query', 
   await page.goto('/?sample');
   await pressButton(page, 'Search classes and students');
   await expect(getControl(page, 'textbox', SEARCH_FIELD)).toBeFocused();
-  await page.keyboard.type('muller kwmae');
-  await pressButton(page, /^Kwame Müller, Chemistry 12A/);
+  await page.keyboard.type('muller jsoe');
+  await pressButton(page, /^José Müller, Chemistry 12A/);
   await expect(getControl(page, 'button', 'Edit student')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(getControl(page, 'textbox', SEARCH_FIELD)).toHaveValue(
-    'muller kwmae',
+    'muller jsoe',
   );
 });
 
