@@ -9,6 +9,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
+import { assertFileSize } from '../services/files/picked-file-service';
 import type { FileKind, FilePicker, PickedFile } from '../types/adapters';
 import { fileSystem } from './file-system';
 import { decodeFileUri, encodeFileUri } from './file-uri-utils';
@@ -78,11 +79,16 @@ async function copyToCache({
 }
 
 export const filePicker: FilePicker = {
-  async pickFile(kind) {
+  async pickFile(kind, maxMegabytes) {
     const results = await pick(getPickerOptions(kind)).catch(
       ignoreCancellation,
     );
-    return results && copyToCache(results[0]);
+    if (!results) {
+      return null;
+    }
+    // A provider can omit the size, so readPickedFile also measures the copy.
+    assertFileSize(results[0].size ?? 0, maxMegabytes);
+    return copyToCache(results[0]);
   },
 
   async saveFile({ name, path, mimeType }) {

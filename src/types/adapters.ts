@@ -27,8 +27,11 @@ export interface OutputFile {
 }
 
 export interface FilePicker {
-  /** Copies the picked file into the cache. Resolves to null on cancel. */
-  pickFile(kind: FileKind): Promise<PickedFile | null>;
+  /**
+   * Copies the picked file into the cache. Resolves to null on cancel. May reject
+   * with FileSizeError, without copying, when it exceeds `maxMegabytes`.
+   */
+  pickFile(kind: FileKind, maxMegabytes: number): Promise<PickedFile | null>;
   /** Opens the system save dialog. Resolves to false on cancel. */
   saveFile(file: OutputFile): Promise<boolean>;
 }

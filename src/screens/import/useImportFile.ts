@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { MAX_IMPORT_FILE_MEGABYTES } from '../../constants/limits';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { ImportError } from '../../services/import/import-error';
@@ -40,7 +41,10 @@ export function useImportFile(): ImportFile {
   async function pickAndLoadFile(): Promise<void> {
     let fileName: string | null = null;
     try {
-      const file = await filePicker.pickFile('spreadsheet');
+      const file = await filePicker.pickFile(
+        'spreadsheet',
+        MAX_IMPORT_FILE_MEGABYTES,
+      );
       if (!file) {
         return;
       }

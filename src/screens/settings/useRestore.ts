@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { MAX_BACKUP_FILE_MEGABYTES } from '../../constants/limits';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { readBackupFile } from '../../services/backup/backup-file-service';
@@ -39,7 +40,10 @@ export function useRestore(
   async function pickBackup(): Promise<void> {
     setTaskLabel('Opening backup…');
     try {
-      const file = await filePicker.pickFile('backup');
+      const file = await filePicker.pickFile(
+        'backup',
+        MAX_BACKUP_FILE_MEGABYTES,
+      );
       if (file) {
         await waitForPaint();
         const backup = await readBackupFile(fileSystem, file);

@@ -2,9 +2,11 @@ import { Platform } from 'react-native';
 import { nativeFiles, nativeModules } from '../../fakes/fake-native-modules';
 import { types } from '@react-native-documents/picker';
 import { filePicker } from '../../../src/native/file-picker';
+import { FileSizeError } from '../../../src/services/files/picked-file-service';
 
 const { pick, keepLocalCopy, writeDocuments } = nativeModules.RNDocumentPicker;
 
+const MAX_MEGABYTES = 5;
 const DOCUMENT = {
   uri: 'content://provider/7',
   name: '10A #1.csv',
@@ -26,7 +28,7 @@ describe('pickFile', () => {
   });
 
   test('returns the original name and the decoded path of a copy', async () => {
-    expect(await filePicker.pickFile('spreadsheet')).toEqual({
+    expect(await filePicker.pickFile('spreadsheet', MAX_MEGABYTES)).toEqual({
       name: '10A #1.csv',
       path: '/app cache/uuid/picked-file',
       directory: '/app cache/uuid',
@@ -35,7 +37,9 @@ describe('pickFile', () => {
 
   test('names a file whose provider returns no name', async () => {
     pick.mockResolvedValue([{ ...DOCUMENT, name: null }]);
-    expect((await filePicker.pickFile('backup')).name).toBe('Selected file');
+    expect((await filePicker.pickFile('backup', MAX_MEGABYTES)).name).toBe(
+      'Selected file',
+    );
   });
 
   test.each([
@@ -45,7 +49,7 @@ describe('pickFile', () => {
     ['spreadsheet', 'org.openxmlformats.spreadsheetml.sheet'],
     ['backup', 'public.json'],
   ])('on iOS, imports a copy of a %s of type %s', async (kind, type) => {
-    await filePicker.pickFile(kind);
+    await filePicker.pickFile(kind, MAX_MEGABYTES);
     expect(pick.mock.lastCall[0]).toMatchObject({
       mode: 'import',
       type: expect.arrayContaining([type]),
@@ -54,41 +58,56 @@ describe('pickFile', () => {
 
   test('on Android, does not filter by type', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    await filePicker.pickFile('backup');
+    await filePicker.pickFile('backup', MAX_MEGABYTES);
     expect(pick.mock.lastCall[0].type).toEqual([types.allFiles]);
   });
 
   test('converts a virtual file to a workbook', async () => {
     pick.mockResolvedValue([{ ...DOCUMENT, isVirtual: true }]);
-    await filePicker.pickFile('spreadsheet');
+    await filePicker.pickFile('spreadsheet', MAX_MEGABYTES);
     const [file] = keepLocalCopy.mock.lastCall[0].files;
     expect(file.convertVirtualFileToType).toBe(types.xlsx);
   });
 
+  test('rejects an oversized file without copying it', async () => {
+    pick.mockResolvedValue([{ ...DOCUMENT, size: 2e9 }]);
+    keepLocalCopy.mockClear();
+    await expect(filePicker.pickFile('backup', MAX_MEGABYTES)).rejects.toThrow(
+      FileSizeError,
+    );
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
   test('resolves to null on cancellation', async () => {
     pick.mockRejectedValue(CANCELLATION);
-    expect(await filePicker.pickFile('backup')).toBeNull();
+    expect(await filePicker.pickFile('backup', MAX_MEGABYTES)).toBeNull();
   });
 
   test('rejects on any other error code', async () => {
     const error = { code: 'ASYNC_OP_IN_PROGRESS' };
     pick.mockRejectedValue(error);
-    await expect(filePicker.pickFile('backup')).rejects.toBe(error);
+    await expect(filePicker.pickFile('backup', MAX_MEGABYTES)).rejects.toBe(
+      error,
+    );
   });
 
   test('rejects when the copy has an error status', async () => {
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
-    await expect(filePicker.pickFile('backup')).rejects.toThrow('ENOSPC');
+    await expect(filePicker.pickFile('backup', MAX_MEGABYTES)).rejects.toThrow(
+      'ENOSPC',
+    );
   });
 
   test('rejects before copying when the cache is not writable', async () => {
     nativeModules.RNFSManager.mkdir.mockRejectedValueOnce(new Error('ENOSPC'));
-    await expect(filePicker.pickFile('backup')).rejects.toThrow('ENOSPC');
+    await expect(filePicker.pickFile('backup', MAX_MEGABYTES)).rejects.toThrow(
+      'ENOSPC',
+    );
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
   test('deletes its probe directory', async () => {
-    await filePicker.pickFile('backup');
+    await filePicker.pickFile('backup', MAX_MEGABYTES);
     expect([...nativeFiles.keys()]).toEqual([]);
   });
 });
