@@ -32,11 +32,15 @@ export function hasLeftBy(student: Student, date: LocalDate): boolean {
 // Persian names are typed with a space, a ZWNJ or nothing between their parts.
 const SPACES_AND_JOINERS = /[ \u200C-\u200D]/g;
 
+// iOS types a curly apostrophe, and spreadsheets have a straight one.
+const CURLY_APOSTROPHES = /[\u2018\u2019\u02BC]/g;
+
 function foldField(text: string): string {
   // Upper case, because "ß" and "SS" differ in lower case.
   return normalizeText(text.normalize('NFKC'))
     .toUpperCase()
-    .replace(SPACES_AND_JOINERS, '');
+    .replace(SPACES_AND_JOINERS, '')
+    .replace(CURLY_APOSTROPHES, "'");
 }
 
 /** Equal for the same name and roll number, ignoring case, spacing and Unicode form. */

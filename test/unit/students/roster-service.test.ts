@@ -66,6 +66,7 @@ describe('getDuplicateKey', () => {
     ['the case of ß', ['Strauß'], ['STRAUSS']],
     ['spacing', ['De Souza', 'A 1'], [' DeSouza\u00A0', 'A1']],
     ['Persian half spaces', ['علی\u200Cرضا'], ['علی رضا']],
+    ['the apostrophe form', ['O’Dwyer'], ["O'Dwyer"]],
     ['composition', ['Jos\u00E9'], ['Jose\u0301']],
     ['character width', ['Asha', '１２'], ['Asha', '12']],
   ])('ignores %s', (_title, first, second) => {
