@@ -118,7 +118,16 @@ export function createSessionCodec(): SliceCodec<Session[]> {
       return `[${Array.from(cache.values(), ({ json }) => json).join(',')}]`;
     },
 
-    decodeSlice: json =>
-      encodedClassSchema.array().parse(JSON.parse(json)).flatMap(decodeClass),
+    decodeSlice(json) {
+      const encodedClasses = encodedClassSchema.array().parse(JSON.parse(json));
+      return encodedClasses.flatMap(encodedClass => {
+        const sessions = decodeClass(encodedClass);
+        cache.set(encodedClass.classId, {
+          sessions,
+          json: JSON.stringify(encodedClass),
+        });
+        return sessions;
+      });
+    },
   };
 }
