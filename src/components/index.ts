@@ -36,6 +36,8 @@ export { default as MenuModal } from './modals/MenuModal';
 export { default as ModalHeader } from './modals/ModalHeader';
 export { default as RenderErrorBoundary } from './providers/RenderErrorBoundary';
 export { default as ThemeProvider } from './providers/ThemeProvider';
+export { default as DetailsText } from './texts/DetailsText';
+export { default as HighlightedText } from './texts/HighlightedText';
 export { default as SectionLabel } from './texts/SectionLabel';
 export { default as StatusMessage } from './texts/StatusMessage';
 export { default as ThemedText } from './texts/ThemedText';

@@ -6,12 +6,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   Badge,
   Card,
+  DetailsText,
+  HighlightedText,
   PressableSurface,
   ThemedIcon,
   ThemedText,
 } from '../../components';
-import DetailsText from '../../components/texts/DetailsText';
-import HighlightedText from '../../components/texts/HighlightedText';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectEnrolledCount } from '../../redux';
 import type { SearchMatch } from '../../services/search/types';
