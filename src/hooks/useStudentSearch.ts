@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { createSearch, isBlankQuery } from '../services/search/search-service';
+import { isBlankQuery } from '../services/search/search-service';
+import { createStudentSearch } from '../services/search/student-search-service';
 import type { MatchSpan } from '../services/search/types';
 import type { Student } from '../types/entities';
 
@@ -14,7 +15,7 @@ export function useStudentMatches(
   query: string,
 ): StudentMatches {
   const searchStudents = useMemo(
-    () => createSearch(students, ({ rollNo, name }) => ({ rollNo, name })),
+    () => createStudentSearch(students),
     [students],
   );
   return useMemo(() => {

@@ -1,6 +1,6 @@
-import { foldText, removeSeparators, splitWords } from './folding-service';
+import { buildField } from './field-service';
 import type { FieldName, FieldTexts, IndexedField, QueryTerm } from './types';
-import { buildVocabulary, type Vocabulary } from './typo-service';
+import { buildVocabulary, type Vocabulary } from './vocabulary-service';
 
 export interface IndexEntry<Item> {
   item: Item;
@@ -11,6 +11,7 @@ export interface IndexEntry<Item> {
   letters: string;
   /** The `fuzzyWords` of every field. */
   fuzzyWords: string[];
+  rollNumberKey: string | null;
 }
 
 export interface SearchIndex<Item> {
@@ -19,26 +20,6 @@ export interface SearchIndex<Item> {
   /** Filled on demand, so that later keystrokes of a word scan few entries. */
   entriesByBigram: Map<string, IndexEntry<Item>[]>;
   vocabulary: Vocabulary;
-}
-
-function buildField(fieldName: FieldName, text: string): IndexedField {
-  const foldedText = foldText(text);
-  const words = splitWords(foldedText);
-  const compoundWords = foldedText
-    .split(' ')
-    .filter(token => token.includes('-'))
-    .map(removeSeparators);
-  const wordBoundaries = [0];
-  words.forEach((word, index) =>
-    wordBoundaries.push(wordBoundaries[index] + word.length),
-  );
-  return {
-    fieldName,
-    lowerCaseText: text.toLowerCase(),
-    letters: words.join(''),
-    wordBoundaries,
-    fuzzyWords: fieldName === 'rollNo' ? [] : words.concat(compoundWords),
-  };
 }
 
 function groupByWord<Item>(
@@ -79,6 +60,8 @@ export function buildIndex<Item>(
       fields,
       letters: fields.map(field => field.letters).join(' '),
       fuzzyWords: fields.flatMap(field => field.fuzzyWords),
+      rollNumberKey:
+        fields.find(field => field.rollNumberKey)?.rollNumberKey ?? null,
     };
   });
   const entriesByWord = groupByWord(entries);
@@ -102,16 +85,32 @@ function findEntriesContaining<Item>(
   return bigramEntries.filter(({ letters }) => letters.includes(text));
 }
 
-/** The entries that contain `text` or one of its `corrections`. */
+function canMatchTerm<Item>(
+  entry: IndexEntry<Item>,
+  { text, rollNumberKey, corrections }: QueryTerm,
+): boolean {
+  return (
+    entry.letters.includes(text) ||
+    (rollNumberKey !== null && rollNumberKey === entry.rollNumberKey) ||
+    (corrections !== undefined &&
+      entry.fuzzyWords.some(word => corrections.has(word)))
+  );
+}
+
+/** The entries that pass canMatchTerm. Only a term with a digit scans the whole index. */
 function findTermEntries<Item>(
   index: SearchIndex<Item>,
-  { text, corrections }: QueryTerm,
-): Set<IndexEntry<Item>> {
+  term: QueryTerm,
+): IndexEntry<Item>[] {
+  const { text, rollNumberKey, corrections } = term;
+  if (rollNumberKey !== null) {
+    return index.entries.filter(entry => canMatchTerm(entry, term));
+  }
   const termEntries = new Set(findEntriesContaining(index, text));
   corrections?.forEach((_correction, word) =>
     index.entriesByWord.get(word)?.forEach(entry => termEntries.add(entry)),
   );
-  return termEntries;
+  return [...termEntries];
 }
 
 /** A fast filter: the entries in which every one of `terms` can match. */
@@ -124,12 +123,7 @@ export function findCandidateEntries<Item>(
   }
   const [firstTerm, ...otherTerms] = terms;
   return otherTerms.reduce(
-    (candidates, { text, corrections }) =>
-      candidates.filter(
-        ({ letters, fuzzyWords }) =>
-          letters.includes(text) ||
-          (corrections && fuzzyWords.some(word => corrections.has(word))),
-      ),
-    [...findTermEntries(index, firstTerm)],
+    (candidates, term) => candidates.filter(entry => canMatchTerm(entry, term)),
+    findTermEntries(index, firstTerm),
   );
 }

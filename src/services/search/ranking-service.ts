@@ -8,8 +8,10 @@ import {
   type RecordMatch,
 } from './types';
 
-// Each bonus outweighs the sum of those after it, and none outweighs a span's cost.
+/** The smallest step in a span's cost, 0.25, outweighs all the bonuses together. */
 const SPAN_COST_WEIGHT = 256;
+
+/** Tie-breakers. Each outweighs the sum of those after it. */
 const BONUSES = {
   outsideNote: 16,
   wholeField: 8,

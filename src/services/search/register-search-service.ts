@@ -3,6 +3,7 @@ import { groupByKey } from '../../utils/array-utils';
 import { isEnrolled } from '../students/roster-service';
 import { compareMatches, isCloseMatch, isExactMatch } from './ranking-service';
 import { createSearch } from './search-service';
+import { createStudentSearch } from './student-search-service';
 import type { SearchMatch } from './types';
 
 interface MatchGroups {
@@ -49,22 +50,18 @@ function createGroupSearch(
   classes: ClassGroup[],
   studentsByClassId: Map<string, Student[]>,
 ): (query: string) => MatchGroups {
-  const classNames = new Map(classes.map(({ id, name }) => [id, name]));
+  const classNamesById = new Map(classes.map(({ id, name }) => [id, name]));
   const students = classes.flatMap(({ id }) => studentsByClassId.get(id) ?? []);
   const searchClasses = createSearch(classes, ({ name, note }) => ({
     name,
     note,
   }));
-  const searchStudents = createSearch(
+  const searchStudents = createStudentSearch(
     [
       ...students.filter(isEnrolled),
       ...students.filter(student => !isEnrolled(student)),
     ],
-    ({ rollNo, name, classId }) => ({
-      rollNo,
-      name,
-      className: classNames.get(classId),
-    }),
+    classNamesById,
   );
   return query =>
     removeDistantTypos({

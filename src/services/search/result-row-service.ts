@@ -1,6 +1,5 @@
 import type { ClassGroup, Student } from '../../types/entities';
 import { joinDetails } from '../../utils/text-utils';
-import { isExactMatch } from './ranking-service';
 import type { RegisterMatches } from './register-search-service';
 import type { SearchMatch } from './types';
 
@@ -14,7 +13,7 @@ function prependHeading(label: string, rows: ResultRow[]): ResultRow[] {
   return rows.length > 0 ? [{ type: 'heading', title }, ...rows] : [];
 }
 
-/** Classes come first, unless they match only by typo and a student matches better. */
+/** Classes come first, unless a student has a better rank than every class. */
 export function listResultRows({
   classes,
   students,
@@ -30,10 +29,7 @@ export function listResultRows({
   const [bestClass] = classes;
   const [bestStudent] = students;
   const areStudentsFirst =
-    bestClass &&
-    bestStudent &&
-    !isExactMatch(bestClass) &&
-    bestStudent.rank < bestClass.rank;
+    bestClass && bestStudent && bestStudent.rank < bestClass.rank;
   return areStudentsFirst
     ? studentRows.concat(classRows)
     : classRows.concat(studentRows);

@@ -1,5 +1,6 @@
 import { MAX_CLASS_NOTE_LENGTH } from '../../constants/limits';
 import { normalizeText } from '../../utils/text-utils';
+import { removeSeparators } from './folding-service';
 import {
   buildIndex,
   findCandidateEntries,
@@ -11,10 +12,12 @@ import {
   parseQueryWords,
 } from './query-service';
 import { compareMatches, isCloseMatch, matchRecord } from './ranking-service';
+import { getRollNumberKey } from './roll-number-service';
 import {
   MatchRank,
   type FieldTexts,
   type QueryTerm,
+  type QueryVariant,
   type SearchFunction,
   type SearchMatch,
 } from './types';
@@ -26,26 +29,44 @@ export const MAX_QUERY_LENGTH = MAX_CLASS_NOTE_LENGTH;
 /** A query with this many exact matches is taken to be spelled as intended. */
 const SUFFICIENT_MATCH_COUNT = 5;
 
-/** Matches each record with the best of `variants`, the word lists of one query. */
+type CorrectionsByWord = Map<string, QueryTerm['corrections']>;
+
+/** Longest first, so that in "a anil" the "a" does not consume Anil's initial. */
+function createTerms(
+  words: string[],
+  correctionsByWord?: CorrectionsByWord,
+): QueryTerm[] {
+  return words
+    .map(word => ({
+      text: removeSeparators(word),
+      rollNumberKey: getRollNumberKey(word),
+      corrections: correctionsByWord?.get(word),
+    }))
+    .sort((first, second) => second.text.length - first.text.length);
+}
+
+/** Matches each record with the best of `variants`, and sorts the matches. */
 function collectMatches<Item>(
   index: SearchIndex<Item>,
   literalQuery: string,
-  variants: string[][],
-  correctionsByWord?: Map<string, QueryTerm['corrections']>,
+  variants: QueryVariant[],
+  correctionsByWord?: CorrectionsByWord,
 ): SearchMatch<Item>[] {
   const matches = new Map<number, SearchMatch<Item> & { itemIndex: number }>();
-  for (const words of variants) {
-    // Longest first, so that in "a anil" the "a" does not consume Anil's initial.
-    const terms = words
-      .map(text => ({ text, corrections: correctionsByWord?.get(text) }))
-      .sort((first, second) => second.text.length - first.text.length);
+  for (const { words, bestRank } of variants) {
+    const terms = createTerms(words, correctionsByWord);
     const entries = findCandidateEntries(index, terms);
     for (const { item, itemIndex, fields } of entries) {
-      const match = matchRecord(fields, terms, literalQuery);
+      const recordMatch = matchRecord(fields, terms, literalQuery);
+      if (!recordMatch) {
+        continue;
+      }
+      const { cost, spans } = recordMatch;
+      const rank = Math.max(recordMatch.rank, bestRank);
+      const match = { item, itemIndex, rank, cost, spans };
       const bestMatch = matches.get(itemIndex);
-      if (match && (!bestMatch || compareMatches(match, bestMatch) < 0)) {
-        const { rank, cost, spans } = match;
-        matches.set(itemIndex, { item, itemIndex, rank, cost, spans });
+      if (!bestMatch || compareMatches(match, bestMatch) < 0) {
+        matches.set(itemIndex, match);
       }
     }
   }
@@ -70,11 +91,11 @@ function searchIndex<Item>(
   // Correcting "priya p" as one word would delete the "p".
   const canCorrectJoins =
     !literalQuery.includes(' ') || words.every(isCorrectable);
-  const fuzzyWords = (canCorrectJoins ? variants.flat() : words).filter(
-    isCorrectable,
-  );
+  const queryWords = canCorrectJoins
+    ? variants.flatMap(variant => variant.words)
+    : words;
   const corrections = new Map(
-    Array.from(new Set(fuzzyWords), word => [
+    Array.from(new Set(queryWords.filter(isCorrectable)), word => [
       word,
       findCorrections(index.vocabulary, word),
     ]),
@@ -84,9 +105,10 @@ function searchIndex<Item>(
     return exactMatches.length > 0 ? matches.filter(isCloseMatch) : matches;
   }
 
-  return collectMatches(index, literalQuery, listSplitVariants(words))
-    .filter(({ rank }) => rank <= MatchRank.Prefix)
-    .map(match => ({ ...match, rank: MatchRank.DistantTypo }));
+  // Both halves of a split word must start a word of the record.
+  return collectMatches(index, literalQuery, listSplitVariants(words)).filter(
+    ({ spans }) => spans.every(({ rank }) => rank <= MatchRank.Prefix),
+  );
 }
 
 /**

@@ -1,4 +1,4 @@
-import { hasDigit } from './folding-service';
+import { getSeparatorCost, rankOccurrence } from './occurrence-service';
 import {
   MatchRank,
   type IndexedField,
@@ -15,43 +15,6 @@ function pickBetterSpan(
   }
   const order = first.rank - second.rank || first.editCost - second.editCost;
   return order <= 0 ? first : second;
-}
-
-/** True for "41" in "21cs041" and "11" in "11b", but not for "41" in "141". */
-function isWholeNumber(word: string, start: number, end: number): boolean {
-  return (
-    word[start] <= '9' &&
-    /^\d+$/.test(word.slice(start, end)) &&
-    /(^|\D)0*$/.test(word.slice(0, start)) &&
-    !hasDigit(word.charAt(end))
-  );
-}
-
-/** Returns null for an occurrence that is not a match. */
-function rankOccurrence(
-  { fieldName, letters, wordBoundaries }: IndexedField,
-  start: number,
-  end: number,
-): MatchRank | null {
-  const boundaryIndex = wordBoundaries.findIndex(offset => offset > start);
-  const wordStart = wordBoundaries[boundaryIndex - 1];
-  const wordEnd = wordBoundaries[boundaryIndex];
-  const isWordStart = start === wordStart;
-  if (fieldName === 'className') {
-    return isWordStart ? MatchRank.ClassName : null;
-  }
-  // "obrien" matches "O’Brien", but "ash" does not match "Priya Sharma".
-  if (!isWordStart && end > wordEnd) {
-    return null;
-  }
-  const word = letters.slice(wordStart, wordEnd);
-  if (
-    (isWordStart && wordBoundaries.includes(end)) ||
-    (end <= wordEnd && isWholeNumber(word, start - wordStart, end - wordStart))
-  ) {
-    return MatchRank.WholeWord;
-  }
-  return isWordStart ? MatchRank.Prefix : MatchRank.Substring;
 }
 
 /** A letter matches one term only, and so does a whole roll number. */
@@ -80,12 +43,34 @@ function findExactSpan(
     const end = start + text.length;
     const rank = rankOccurrence(field, start, end);
     if (rank !== null && isAvailable(field, start, end, usedSpans)) {
-      const span = { fieldName, start, end, rank, editCost: 0 };
+      const editCost = getSeparatorCost(field, start, end);
+      const span = { fieldName, start, end, rank, editCost };
       bestSpan = pickBetterSpan(bestSpan, span);
     }
     start = letters.indexOf(text, start + 1);
   }
   return bestSpan;
+}
+
+/** Matches a whole roll number, with or without its leading zeros. */
+function findRollNumberSpan(
+  field: IndexedField,
+  { rollNumberKey }: QueryTerm,
+  usedSpans: MatchSpan[],
+): MatchSpan | null {
+  if (rollNumberKey === null || rollNumberKey !== field.rollNumberKey) {
+    return null;
+  }
+  const end = field.letters.length;
+  return isAvailable(field, 0, end, usedSpans)
+    ? {
+        fieldName: 'rollNo',
+        start: 0,
+        end,
+        rank: MatchRank.WholeWord,
+        editCost: 0,
+      }
+    : null;
 }
 
 function findTypoSpan(
@@ -116,11 +101,11 @@ export function findSpans(
   for (const term of terms) {
     let bestSpan: MatchSpan | null = null;
     for (const field of fields) {
-      bestSpan = pickBetterSpan(
-        bestSpan,
+      const fieldSpan =
+        findRollNumberSpan(field, term, spans) ??
         findExactSpan(field, term.text, spans) ??
-          findTypoSpan(field, term, spans),
-      );
+        findTypoSpan(field, term, spans);
+      bestSpan = pickBetterSpan(bestSpan, fieldSpan);
     }
     if (!bestSpan) {
       return null;

@@ -12,6 +12,8 @@ export interface IndexedField {
   wordBoundaries: number[];
   /** The words that a typo can match: mary, jane, lee, maryjane. */
   fuzzyWords: string[];
+  /** Null except for a roll number with a digit. */
+  rollNumberKey: string | null;
 }
 
 /** Lower is better. */
@@ -30,8 +32,18 @@ export interface Correction {
   editCost: number;
 }
 
+/** One way to divide a query into words. */
+export interface QueryVariant {
+  words: string[];
+  /** No match of this variant ranks better. */
+  bestRank: MatchRank;
+}
+
 export interface QueryTerm {
+  /** A folded query word without separators. */
   text: string;
+  /** Null unless `text` has a digit. */
+  rollNumberKey: string | null;
   /** Keyed by the indexed words of which `text` may be a misspelling. */
   corrections?: ReadonlyMap<string, Correction>;
 }

@@ -14,14 +14,15 @@ const register = buildRegister({
     buildClass({ id: 'chemistry', name: 'Chemistry 12A', note: 'Lab group' }),
     buildClass({ id: 'lab', name: 'Robotics Lab' }),
     buildClass({ id: 'maths', name: 'Maths' }),
+    buildClass({ id: 'english', name: 'English' }),
     buildClass({ id: 'history', name: 'History 9', archived: true }),
   ],
   students: [
     buildStudent('Priya Das', { classId: 'lab', withdrawalDate: TODAY }),
     buildStudent('Priya Sharma', { rollNo: '4' }),
     buildStudent('Priya Nair', { classId: 'chemistry', rollNo: '4' }),
-    buildStudent('Chen Wei'),
-    buildStudent('Mats Berg'),
+    buildStudent('Chen Wei', { rollNo: '1' }),
+    buildStudent('Mats Berg', { rollNo: '11' }),
     buildStudent('John Carter'),
     buildStudent('Joan Silva', { classId: 'history' }),
   ],
@@ -70,6 +71,30 @@ test('an exact student match is listed above a close class typo', () => {
     'Classes · 1',
     'Maths',
   ]);
+});
+
+test('a student prefix is listed above a class substring', () => {
+  expect(listRowTexts('sh').slice(0, 2)).toEqual([
+    'Students · 1',
+    'Priya Sharma',
+  ]);
+});
+
+test('an exact roll number is listed above a class prefix', () => {
+  expect(listRowTexts('1').slice(0, 2)).toEqual(['Students · 2', 'Chen Wei']);
+});
+
+test('classes are listed first among equal ranks', () => {
+  expect(listRowTexts('che')).toEqual([
+    'Classes · 1',
+    'Chemistry 12A',
+    'Students · 1',
+    'Chen Wei',
+  ]);
+});
+
+test('a labelled roll number matches no class', () => {
+  expect(listRowTexts('roll 11')).toEqual(['Students · 1', 'Mats Berg']);
 });
 
 test('a student who has left ranks last among equal matches', () => {

@@ -69,14 +69,35 @@ test('a word of four or more letters is found after any single edit', () => {
   );
 });
 
-test('a roll number matches exactly when it contains the query', () => {
+test('a roll number matches when it contains the query or differs only in leading zeros', () => {
   const codeArbitrary = fc.stringMatching(/^[01][C01]{0,5}$/);
+  const removeZeros = code => code.replace(/\d+/g, Number);
   fc.assert(
     fc.property(codeArbitrary, codeArbitrary, (rollNo, query) => {
       expect(searchRecord({ rollNo }, query).length > 0).toBe(
-        rollNo.includes(query),
+        rollNo.includes(query) || removeZeros(rollNo) === removeZeros(query),
       );
     }),
+    OPTIONS,
+  );
+});
+
+test('prefixes of the words of a name find it in reverse order', () => {
+  const wordArbitrary = fc.stringMatching(/^[an]{1,4}$/);
+  const prefixLengthArbitrary = fc.integer({ min: 1, max: 4 });
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(wordArbitrary, prefixLengthArbitrary), {
+        minLength: 1,
+        maxLength: 4,
+      }),
+      pairs => {
+        const name = pairs.map(([word]) => word).join(' ');
+        const prefixes = pairs.map(([word, length]) => word.slice(0, length));
+        const query = prefixes.reverse().join(' ');
+        expect(searchRecord({ name }, query)).toHaveLength(1);
+      },
+    ),
     OPTIONS,
   );
 });

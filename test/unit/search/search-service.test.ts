@@ -4,12 +4,6 @@ function searchNames(names, query) {
   return createSearch(names, name => ({ name }))(query).map(({ item }) => item);
 }
 
-function searchRollNumbers(rollNumbers, query) {
-  return createSearch(rollNumbers, rollNo => ({ rollNo, name: 'Asha Rao' }))(
-    query,
-  ).map(({ item }) => item);
-}
-
 const NAMES =
   `Priya Sharma, John Carter, Mohammed Aziz, Lukas Müller, José García,
   Nguyễn Đức, Liam O’Brien, Mary-Jane Watson, Işık Yılmaz, İpek Şahin, Jörg Weiß,
@@ -74,6 +68,8 @@ describe('a query finds only the intended name', () => {
     ['sharmapriya', 'Priya Sharma'],
     ['mohamad', 'Mohammed Aziz'],
     ['muham', 'Mohammed Aziz'],
+    ['pree', 'Priya Sharma'],
+    ['geeth', 'Sophia Gita'],
     ['mueller', 'Lukas Müller'],
     ['obrian', 'Liam O’Brien'],
     ['abdul rehman', 'Abdulrahman Saleh'],
@@ -145,6 +141,11 @@ test.each([
   ['che', ['Chen Wei', 'Anil Cherian', 'Michelle Adams']],
   ['josé', ['José Luna', 'Jose Luna']],
   ['ali khan', ['Ali Khan', 'Khan Ali', 'Ali Raza Khan', 'Alia Khan']],
+  ['pri sha', ['Priya Sharma', 'Prisha Patel']],
+  ['daniel a', ['Daniel Adams', 'Daniela Cruz']],
+  ['lina', ['Lina Ali', 'Li Na']],
+  ['mariam', ['Ann Mariamma', 'Maria Martinez']],
+  ['आनन्द', ['आनन्द', 'आनंद']],
   ['11 b', ['Physics 11B', 'Biology 11A']],
   ['c++', ['C++', 'C#']],
   ['jhon', ['John', 'Thon']],
@@ -162,25 +163,6 @@ test('equal matches keep the source order', () => {
     'Sam Roy',
     'Sam Ali',
   ]);
-});
-
-test.each([
-  ['21CS041', ['21CS042', '21CS014', '21CS041'], ['21CS041']],
-  ['21CS041', ['21CS042'], []],
-  ['21 cs 041', ['21CS042', '21CS041'], ['21CS041']],
-  ['21cs041', ['21/CS/042', '21/CS/041'], ['21/CS/041']],
-  ['1', ['21', '10', '1'], ['1', '10', '21']],
-  ['7', ['17', '70', '007', '7'], ['7', '007', '70', '17']],
-  ['41', ['21CS141', '21CS041'], ['21CS041', '21CS141']],
-  ['A-12', ['B-12', 'A-12'], ['A-12']],
-  ['1 2', ['21'], []],
-  ['ABCD', ['ABCE'], []],
-  ['roll no. 12', ['13', '12'], ['12']],
-  ['١٢', ['13', '12'], ['12']],
-  ['१२', ['13', '12'], ['12']],
-  ['asha 12', ['13', '12'], ['12']],
-])('roll query "%s" in %j finds %j', (query, rollNumbers, expected) => {
-  expect(searchRollNumbers(rollNumbers, query)).toEqual(expected);
 });
 
 test('the index is built once, on the first query that is not blank', () => {
