@@ -2,6 +2,7 @@ import { pickIndex, pickItem, type RandomSource } from './random';
 
 const PREFIX_FRACTION = 0.7;
 const MIN_PREFIX_LENGTH = 3;
+const MIN_MISSPELLED_WORD_LENGTH = 4;
 
 // Independent of the search service, so that a fault in its folding lowers the hit rate.
 const PLAIN_LETTERS: Record<string, string> = {
@@ -15,7 +16,8 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 export interface GeneratedQuery {
   query: string;
-  expectedName: string;
+  /** The name, or the word of a name, from which `query` was derived. */
+  expectedText: string;
 }
 
 function truncateWords(name: string): string {
@@ -55,29 +57,53 @@ function transposeCharacters(name: string, getRandom: RandomSource): string {
   );
 }
 
-const QUERY_TRANSFORMS = [
-  truncateWords,
-  swapWords,
-  dropAccents,
-  addTypo,
-  transposeCharacters,
-];
+type QueryTransform = (text: string, getRandom: RandomSource) => string;
 
-/** Cycles through the transforms. No query equals its name in lower case. */
-export function generateQueries(
+/** Cycles through `transforms`. No query equals its text in lower case. */
+function generateQueries(
+  getRandom: RandomSource,
+  texts: string[],
+  queryCount: number,
+  transforms: QueryTransform[],
+): GeneratedQuery[] {
+  const queries: GeneratedQuery[] = [];
+  while (queries.length < queryCount) {
+    const transformText = transforms[queries.length % transforms.length];
+    const expectedText = pickItem(getRandom, texts);
+    const query = transformText(expectedText.toLowerCase(), getRandom);
+    if (query !== expectedText.toLowerCase()) {
+      queries.push({ query, expectedText });
+    }
+  }
+  return queries;
+}
+
+/** Queries that contain every word of a name. */
+export function generateNameQueries(
   getRandom: RandomSource,
   names: string[],
   queryCount: number,
 ): GeneratedQuery[] {
-  const queries: GeneratedQuery[] = [];
-  while (queries.length < queryCount) {
-    const transformName =
-      QUERY_TRANSFORMS[queries.length % QUERY_TRANSFORMS.length];
-    const expectedName = pickItem(getRandom, names);
-    const query = transformName(expectedName.toLowerCase(), getRandom);
-    if (query !== expectedName.toLowerCase()) {
-      queries.push({ query, expectedName });
-    }
-  }
-  return queries;
+  return generateQueries(getRandom, names, queryCount, [
+    truncateWords,
+    swapWords,
+    dropAccents,
+    addTypo,
+    transposeCharacters,
+  ]);
+}
+
+/** One misspelled word of a name, so no other word narrows the results. */
+export function generateWordQueries(
+  getRandom: RandomSource,
+  names: string[],
+  queryCount: number,
+): GeneratedQuery[] {
+  const words = names
+    .flatMap(name => name.split(' '))
+    .filter(word => word.length >= MIN_MISSPELLED_WORD_LENGTH);
+  return generateQueries(getRandom, words, queryCount, [
+    addTypo,
+    transposeCharacters,
+  ]);
 }
