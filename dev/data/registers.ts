@@ -36,7 +36,7 @@ function createSampleRegister(): Register {
         studentCount: 40,
         dates: listClassDates(yesterday, 48),
         joinDateIndexes: { 4: 36 },
-        rateFactors: { 20: 0.7, 34: 0.45, 45: 0.7 },
+        rateFactors: { 20: 0.7, 34: 0.45, 42: 0.7 },
       },
       {
         name: 'Chemistry 12A',

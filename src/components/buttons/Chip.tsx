@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePalette } from '../../hooks/usePalette';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../themes';
 import ThemedText from '../texts/ThemedText';
@@ -19,6 +20,7 @@ export default function Chip({
   onPress,
 }: ChipProps): JSX.Element {
   const palette = usePalette();
+  const isCompact = useIsCompact();
   const backgroundColor = isSelected ? palette.text : palette.surface;
   return (
     <PressableSurface
@@ -28,7 +30,13 @@ export default function Chip({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.pill, { backgroundColor }]}>
+      <View
+        style={[
+          styles.pill,
+          isCompact && styles.compactPill,
+          { backgroundColor },
+        ]}
+      >
         <ThemedText
           variant="control"
           color={isSelected ? 'background' : 'textSecondary'}
@@ -47,4 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  compactPill: { paddingHorizontal: 10 },
 });

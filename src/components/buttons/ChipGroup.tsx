@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../themes';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SCREEN_GUTTER, SPACING } from '../../themes';
 import Chip from './Chip';
 
 export interface ChipOption<Value> {
@@ -20,7 +20,15 @@ export default function ChipGroup<Value extends string>({
   onSelect,
 }: ChipGroupProps<Value>): JSX.Element {
   return (
-    <View role="radiogroup" style={styles.group}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       {options.map(({ value, label }) => (
         <Chip
           key={value}
@@ -30,10 +38,12 @@ export default function ChipGroup<Value extends string>({
           onPress={() => onSelect(value)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // Extends into the gutters, so that overflowing chips reach the screen edge.
+  scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_GUTTER },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
 });

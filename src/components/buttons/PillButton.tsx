@@ -57,7 +57,7 @@ export default function PillButton({
         variant="heading"
         color={foreground}
         align="center"
-        style={[styles.label, variant === 'secondary' && styles.secondaryLabel]}
+        style={styles.label}
       >
         {label}
       </ThemedText>
@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
   },
-  label: { flexShrink: 1 },
-  secondaryLabel: { fontSize: 15 },
+  label: { flexShrink: 1, fontSize: 16 },
 });

@@ -112,5 +112,5 @@ export default function MarkingFooter({
 }
 
 const styles = StyleSheet.create({
-  wideButton: { minWidth: 100 },
+  wideButton: { minWidth: 88 },
 });

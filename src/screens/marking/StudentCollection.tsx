@@ -66,7 +66,7 @@ export default function StudentCollection({
             align="center"
             style={styles.caption}
           >
-            Press and hold a student to set or undo “Not counted”.
+            Press and hold a student to set or undo “Not&nbsp;counted”.
           </ThemedText>
         )
       }

@@ -1,6 +1,7 @@
 import type { TileLabel } from '../../services/students/tile-label-service';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '../../themes';
 
+const MAX_COLUMN_COUNT = 8;
 const MIN_COLUMN_WIDTH = 65;
 const FULL_NAME_COLUMN_WIDTH = 105;
 const ROLL_CHARACTER_WIDTH = 11;
@@ -28,5 +29,6 @@ export function calculateColumnCount(
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, ...labelWidths) * fontScale;
   const contentWidth =
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_GUTTER;
-  return Math.max(1, Math.floor(contentWidth / columnWidth));
+  const columnCount = Math.floor(contentWidth / columnWidth);
+  return Math.max(1, Math.min(columnCount, MAX_COLUMN_COUNT));
 }
