@@ -8,10 +8,9 @@ import {
   ToastHost,
 } from './src/components';
 import { AdaptersContext } from './src/hooks/useAdapters';
-import { useStoreSelector } from './src/hooks/useStore';
+import { useAppearance } from './src/hooks/useAppearance';
 import { useStoreLoader } from './src/hooks/useStoreLoader';
 import RootNavigator from './src/navigation/RootNavigator';
-import { selectSettings } from './src/redux';
 import { RecoveryScreen } from './src/screens';
 import { deleteOutputFiles } from './src/services/files/output-file-service';
 import type { DeviceAdapters } from './src/types/adapters';
@@ -20,23 +19,11 @@ interface AppProps {
   adapters: DeviceAdapters;
 }
 
-function LoadedApp(): JSX.Element {
-  const appearance = useStoreSelector(
-    state => selectSettings(state).appearance,
-  );
-  return (
-    <ThemeProvider appearance={appearance}>
-      <RenderErrorBoundary>
-        <RootNavigator />
-      </RenderErrorBoundary>
-      <ToastHost />
-    </ThemeProvider>
-  );
-}
-
 export default function App({ adapters }: AppProps): JSX.Element {
   const { loadState, loadStore } = useStoreLoader(adapters.storage);
   const isLoading = loadState.status === 'loading';
+  const store = loadState.status === 'loaded' ? loadState.store : null;
+  const appearance = useAppearance(store);
 
   useEffect(() => {
     if (!isLoading) {
@@ -54,14 +41,17 @@ export default function App({ adapters }: AppProps): JSX.Element {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AdaptersContext value={adapters}>
-          {loadState.status === 'loaded' && (
-            <Provider store={loadState.store}>
-              <LoadedApp />
-            </Provider>
-          )}
-          {loadState.status === 'failed' && (
-            <ThemeProvider appearance="system">
-              <RecoveryScreen onReload={loadStore} />
+          {!isLoading && (
+            <ThemeProvider appearance={appearance}>
+              <RenderErrorBoundary>
+                {store ? (
+                  <Provider store={store}>
+                    <RootNavigator />
+                  </Provider>
+                ) : (
+                  <RecoveryScreen onReload={loadStore} />
+                )}
+              </RenderErrorBoundary>
               <ToastHost />
             </ThemeProvider>
           )}

@@ -38,3 +38,24 @@ test('a saved backup restores into empty storage with the same percentages', asy
   await openClass(page, 'Physics 11B');
   await expect(firstStudentRow).toHaveText(expectedText);
 });
+
+test('a restore from the recovery screen is confirmed on Classes', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    localStorage.setItem('rolltick.manifest', '{');
+  });
+  await page.goto('/');
+  await pickFile(
+    page,
+    'Restore from a backup',
+    'backup.json',
+    readFileSync(require.resolve('../fixtures/version-1/backup.json')),
+  );
+  await expect(
+    getVisibleText(page, "Data that couldn't be opened"),
+  ).toBeVisible();
+  await pressButton(page, 'Replace');
+  await expect(getVisibleText(page, 'Physics 11B')).toBeVisible();
+  await expect(getVisibleText(page, 'Backup restored')).toBeInViewport();
+});

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { overwriteStorage } from '../../redux';
@@ -19,23 +18,12 @@ export function useRecovery(reloadStore: () => Promise<boolean>): RecoveryFlow {
   const { storage } = useAdapters();
   const { isRunning, runTask } = useExclusiveTask();
   const restore = useRestore(null, replaceData);
-  const unmountPromise = useRef<Promise<void>>(null);
-
-  useEffect(() => {
-    let resolveUnmount: () => void;
-    unmountPromise.current = new Promise(resolve => {
-      resolveUnmount = resolve;
-    });
-    return () => resolveUnmount();
-  }, []);
 
   async function replaceData(register?: Register): Promise<void> {
     await overwriteStorage(storage, register);
     if (!(await reloadStore())) {
       throw new Error('Storage is unreadable after overwriteStorage');
     }
-    // A toast shown any earlier would be unmounted together with this screen.
-    await unmountPromise.current;
   }
 
   async function retryLoad(): Promise<void> {

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { selectSettings, type AppStore } from '../redux';
+import type { AppearanceSetting } from '../types/entities';
+
+const skipSubscription = () => () => {};
+
+/** Works outside the Redux Provider, because no store exists after a failed load. */
+export function useAppearance(store: AppStore | null): AppearanceSetting {
+  return useSyncExternalStore(store?.subscribe ?? skipSubscription, () =>
+    store ? selectSettings(store.getState()).appearance : 'system',
+  );
+}
