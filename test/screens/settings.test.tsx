@@ -55,6 +55,13 @@ describe('backup', () => {
     expect(screen.getByText('No backup saved yet')).toBeOnTheScreen();
   });
 
+  test('a saved file is confirmed when storage cannot record its date', async () => {
+    const { storage } = await openSettings();
+    storage.injectWriteFailure();
+    await runBackup('Save to a file');
+    expect(screen.getByText(/^Backup saved, but/)).toBeOnTheScreen();
+  });
+
   test('Share opens the share sheet and does not count', async () => {
     const { shareSheet } = await openSettings();
     await runBackup('Share');

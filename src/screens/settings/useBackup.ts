@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
-import { useMutation } from '../../hooks/useMutation';
+import { useStoreDispatch } from '../../hooks/useStore';
 import { updateSettings } from '../../redux';
 import { writeBackupFile } from '../../services/backup/backup-file-service';
 import {
@@ -24,7 +24,7 @@ interface BackupFlow {
 
 export function useBackup(register: Register): BackupFlow {
   const { filePicker, fileSystem, shareSheet } = useAdapters();
-  const runMutation = useMutation();
+  const dispatch = useStoreDispatch();
   const { isRunning, runTask } = useExclusiveTask();
   const [failure, setFailure] = useState<FailureDescription | null>(null);
 
@@ -42,11 +42,18 @@ export function useBackup(register: Register): BackupFlow {
   }
 
   async function saveFile(file: OutputFile): Promise<void> {
-    if (await filePicker.saveFile(file)) {
-      await runMutation(
-        updateSettings({ lastBackupAt: getCurrentTimestamp() }),
-        () => showToast({ message: 'Backup saved' }),
-      );
+    if (!(await filePicker.saveFile(file))) {
+      return;
+    }
+    try {
+      await dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() }));
+      showToast({ message: 'Backup saved' });
+    } catch {
+      // The usual save error would suggest that the file is missing.
+      showToast({
+        message: "Backup saved, but the last backup date couldn't be updated",
+        isError: true,
+      });
     }
   }
 
