@@ -93,7 +93,7 @@ describe('from Settings', () => {
   test('another version is refused with the cause', async () => {
     await pickBackup('Restore data', buildBackup({ version: 2 }));
     expectText('Not a valid backup');
-    expectText(/a different version of Rolltick/);
+    expectText(/a newer version of Rolltick/);
   });
 
   test('a file over 100 MB is refused with the limit', async () => {

@@ -20,10 +20,26 @@ import { WRONG_FORMAT_MESSAGE } from './schema-issue-service';
 // For a whole file, that could exceed the engine's limit of 2^28 characters.
 const DECODE_CHUNK_BYTE_COUNT = 64 * 1024;
 
-function decodeText(bytes: Uint8Array): string {
-  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
-    fatal: true,
-  });
+function getEncoding(bytes: Uint8Array): string {
+  return getBOMEncoding(bytes) ?? 'utf-8';
+}
+
+/** Refuses other kinds of file first, so that a later failure means a damaged backup. */
+function assertJsonObjectStart(bytes: Uint8Array): void {
+  if (bytes.length === 0) {
+    throw new InvalidBackupError('This file is empty.');
+  }
+  const firstChunk = new TextDecoder(getEncoding(bytes)).decode(
+    bytes.subarray(0, DECODE_CHUNK_BYTE_COUNT),
+  );
+  if (!/^\s*\{\s*"/.test(firstChunk)) {
+    throw new InvalidBackupError(WRONG_FORMAT_MESSAGE);
+  }
+}
+
+function decodeJsonText(bytes: Uint8Array): string {
+  assertJsonObjectStart(bytes);
+  const decoder = new TextDecoder(getEncoding(bytes), { fatal: true });
   const chunks: string[] = [];
   try {
     for (
@@ -37,23 +53,18 @@ function decodeText(bytes: Uint8Array): string {
     }
   } catch {
     throw new InvalidBackupError(
-      'This is a different kind of file, or a backup whose text is damaged or no longer saved as UTF-8.',
+      'The text in this file is damaged or no longer saved as UTF-8. Try the original backup.',
     );
   }
   return chunks.join('');
 }
 
 function parseJson(text: string): unknown {
-  if (text === '') {
-    throw new InvalidBackupError('This file is empty.');
-  }
   try {
     return JSON.parse(text);
   } catch {
     throw new InvalidBackupError(
-      text.includes(BACKUP_FORMAT)
-        ? 'This backup is incomplete or damaged. Try copying it to this phone again.'
-        : WRONG_FORMAT_MESSAGE,
+      'This file is incomplete or damaged. Try copying it to this phone again.',
     );
   }
 }
@@ -65,7 +76,7 @@ export function readBackupFile(
 ): Promise<BackupFile> {
   // A chain, so that the input of each step can be garbage-collected after it.
   return readPickedFile(fileSystem, file, MAX_BACKUP_FILE_MEGABYTES)
-    .then(decodeText)
+    .then(decodeJsonText)
     .then(parseJson)
     .then(validateBackup);
 }

@@ -46,6 +46,10 @@ export const backupClassSchema = classGroupSchema.extend({
 
 export const backupStudentSchema = studentSchema.extend({
   createdAt: isoTimestampSchema,
+  // Many serializers write an unset field as null.
+  withdrawalDate: localDateSchema
+    .or(z.null().transform(() => undefined))
+    .optional(),
 });
 
 /** The id arrays are most of a file. resolveReferences checks their elements. */

@@ -1,12 +1,14 @@
 import type { z } from 'zod';
+import { BACKUP_VERSION } from './backup-schemas';
 
 export const WRONG_FORMAT_MESSAGE =
   'This is a different kind of file. Look for one named "Rolltick backup" with a date.';
 
-const WRONG_VERSION_MESSAGE =
-  'This backup is from a different version of Rolltick. Update the app and try again.';
+const NEWER_VERSION_MESSAGE =
+  'This backup is from a newer version of Rolltick. Update the app and try again.';
 
 const FIELD_LABELS: Record<PropertyKey, string> = {
+  version: 'version',
   exportedAt: 'date',
   classes: 'list of classes',
   students: 'list of students',
@@ -26,8 +28,8 @@ const FIELD_LABELS: Record<PropertyKey, string> = {
   updatedAt: 'edit date',
 };
 
-/** `subject` names the invalid value for the user, as in "student 3 in this file". */
-export function describeSchemaIssue(
+/** `subject` names the record for the user, as in "student 3 in this file". */
+export function describeRecordIssue(
   issue: z.core.$ZodIssue,
   subject: string,
 ): string {
@@ -42,14 +44,14 @@ export function describeSchemaIssue(
   return `The ${FIELD_LABELS[fieldName]} of ${subject} is ${problem}.`;
 }
 
+/** `issue` must come from a parse with `reportInput`. */
 export function describeEnvelopeIssue(issue: z.core.$ZodIssue): string {
-  switch (issue.path.at(0)) {
-    case undefined:
-    case 'format':
-      return WRONG_FORMAT_MESSAGE;
-    case 'version':
-      return WRONG_VERSION_MESSAGE;
-    default:
-      return describeSchemaIssue(issue, 'this backup');
+  const fieldName = issue.path.at(0);
+  if (fieldName === undefined || fieldName === 'format') {
+    return WRONG_FORMAT_MESSAGE;
   }
+  if (fieldName === 'version' && Number(issue.input) > BACKUP_VERSION) {
+    return NEWER_VERSION_MESSAGE;
+  }
+  return `This backup's ${FIELD_LABELS[fieldName]} is missing or not valid.`;
 }

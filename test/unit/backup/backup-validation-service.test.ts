@@ -65,6 +65,11 @@ describe('accepted input', () => {
     },
   );
 
+  test('a null withdrawalDate is an enrolled student', () => {
+    const backup = buildEditedBackup('students', { withdrawalDate: null });
+    expect(validateBackup(backup)).toEqual(buildBackup());
+  });
+
   test('drops a session with no marked student', () => {
     const backup = buildBackup({ sessions: [buildSession(TODAY, {})] });
     expect(validateBackup(backup).sessions).toEqual([]);
@@ -111,13 +116,12 @@ describe('rejected input', () => {
 
   test.each([
     [{ format: 'other' }, 'a different kind of file'],
-    [{ version: 2, classes: null }, 'a different version of Rolltick'],
-    [{ version: '1' }, 'a different version of Rolltick'],
-    [
-      { exportedAt: 'March' },
-      'The date of this backup is missing or not valid',
-    ],
-    [{ students: undefined }, 'The list of students of this backup is missing'],
+    [{ version: 2, classes: null }, 'a newer version of Rolltick'],
+    [{ version: '1' }, "This backup's version is missing or not valid"],
+    [{ version: 0 }, "This backup's version is missing or not valid"],
+    [{ version: undefined }, "This backup's version is missing or not valid"],
+    [{ exportedAt: 'March' }, "This backup's date is missing or not valid"],
+    [{ students: undefined }, "This backup's list of students is missing"],
     [{ sessions: [null] }, 'The details of day 1 in this file are missing'],
   ])('a file with %j reports "%s"', (overrides, expected) => {
     expect(() => validateBackup(buildBackup(overrides))).toThrow(expected);
