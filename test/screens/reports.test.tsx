@@ -28,8 +28,8 @@ const register = buildRegister({
   ],
 });
 
-async function launchExportScreen() {
-  const adapters = await launchApp(register);
+async function launchExportScreen(sessions = register.sessions) {
+  const adapters = await launchApp({ ...register, sessions });
   await openClass();
   await pressButton('Export PDF');
   return adapters;
@@ -67,6 +67,15 @@ describe('range', () => {
     await pressButton(/^To,/);
     expect(screen.getByRole('radio', { name: /^April 2027/ })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Next year' })).toBeDisabled();
+  });
+
+  test('an empty range suggests no future month', async () => {
+    const futureSession = buildSession('2027-04-01', { present: ['Asha'] });
+    await launchExportScreen([...register.sessions, futureSession]);
+    await pressControl('radio', 'Last month');
+    expect(
+      screen.getByText(/latest marks are in March 2027/),
+    ).toBeOnTheScreen();
   });
 
   test('From follows a To month in an earlier year', async () => {

@@ -45,9 +45,13 @@ export default function ExportReportScreen({
   const exportDate = useCurrentDate();
   const currentMonth = getMonth(exportDate);
 
+  // A backup from another time zone can have a session in the next month.
   const markedMonths = useMemo(
-    () => listMarkedMonths(sessions, studentId),
-    [sessions, studentId],
+    () =>
+      listMarkedMonths(sessions, studentId).filter(
+        ({ month }) => month <= currentMonth,
+      ),
+    [sessions, studentId, currentMonth],
   );
   const { range, shortcut, setSelection } = useMonthRange(
     currentMonth,
