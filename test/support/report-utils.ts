@@ -12,14 +12,17 @@ export function buildReportRequest(overrides = {}) {
   };
 }
 
-function extractElements(html, tagPattern) {
-  const pattern = new RegExp(`<(${tagPattern})\\b[^>]*>(.*?)</\\1>`, 'gs');
-  return Array.from(html.matchAll(pattern), match => match[2]);
+/** An element ends at its end tag or, without one, at its next sibling. */
+function extractElements(html, tagName) {
+  return html
+    .split(new RegExp(`<${tagName}\\b[^>]*>`))
+    .slice(1)
+    .map(content => content.split(`</${tagName}>`)[0]);
 }
 
-function extractTexts(html, tagPattern) {
-  return extractElements(html, tagPattern).map(content =>
-    decodeHTML(content.replace(/<[^>]+>/g, '')),
+function extractTexts(html, tagName) {
+  return extractElements(html, tagName).map(content =>
+    decodeHTML(content.replace(/<[^>]+>/g, '')).trim(),
   );
 }
 
@@ -29,7 +32,7 @@ export function parseReportPages(html) {
     title: extractTexts(page, 'h1')[0],
     period: extractTexts(page, 'h2')[0],
     text: extractTexts(page, 'p').join('\n'),
-    header: extractTexts(page, 'th'),
+    header: extractTexts(extractElements(page, 'thead')[0], 'th'),
     rows: extractElements(extractElements(page, 'tbody')[0], 'tr').map(row =>
       extractTexts(row, 'td'),
     ),

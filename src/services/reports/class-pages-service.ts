@@ -98,7 +98,7 @@ function buildMonthPages(month: ReportMonth, title: PageTitle): ReportPage[] {
     const totals =
       pageIndex === pages.length - 1 ? renderTotals(month, widths) : '';
     const tableHtml = `<table>${header}<tbody>${body}</tbody>${totals}</table>`;
-    return { title, period, summary, tableHtml };
+    return { title, period, summary, hasUnmarkedDays: false, tableHtml };
   });
 }
 

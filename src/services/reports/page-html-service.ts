@@ -10,14 +10,6 @@ import {
 import { joinDetails } from '../../utils/text-utils';
 import { estimateTextHeight, estimateTextWidth } from './text-width-service';
 
-const LEGEND = joinDetails(
-  'P present',
-  'A absent',
-  '– not counted',
-  `Shaded percentage: below ${TARGET_PERCENT}%`,
-  'Overall: from the first marked day to the end of that month',
-);
-
 /** Unescaped user text, repeated on every page. */
 export interface PageTitle {
   name: string;
@@ -28,6 +20,8 @@ export interface ReportPage {
   title: PageTitle;
   period: string;
   summary: string;
+  /** Whether the table has blank cells for days without a session. */
+  hasUnmarkedDays: boolean;
   tableHtml: string;
 }
 
@@ -73,6 +67,22 @@ export function renderUserText(text: string): string {
   return `<bdi>${escapeUTF8(text)}</bdi>`;
 }
 
+function formatLegend({ hasUnmarkedDays }: ReportPage): string {
+  return joinDetails(
+    'P present',
+    'A absent',
+    '– not counted',
+    hasUnmarkedDays ? 'Blank: not marked' : null,
+    `Shaded percentage: below ${TARGET_PERCENT}%`,
+    'Overall: from the first marked day to the end of that month',
+  );
+}
+
+// HTML makes these end tags optional, and they are a third of a typical table.
+function removeOptionalEndTags(tableHtml: string): string {
+  return tableHtml.replace(/<\/(td|th|tr)>/g, '');
+}
+
 export function renderPage(page: ReportPage, footnote: string): string {
   const { title, period, summary, tableHtml } = page;
   return `<section class="page">
@@ -84,10 +94,10 @@ export function renderPage(page: ReportPage, footnote: string): string {
 </div>
 <div class="period"><h2>${period}</h2><p>${summary}</p></div>
 </header>
-${tableHtml}
+${removeOptionalEndTags(tableHtml)}
 </div>
 <footer>
-<div><p>${LEGEND}</p><p>${footnote}</p></div>
+<div><p>${formatLegend(page)}</p><p>${footnote}</p></div>
 <p class="signature">Signature</p>
 </footer>
 </section>`;

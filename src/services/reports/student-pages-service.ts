@@ -70,6 +70,7 @@ export function buildStudentPages(
     classGroup.name,
     classGroup.note,
     formatRollNumber(student.rollNo),
+    'Attendance report',
   ]);
   const pages = paginateRows(
     months.map(month => ({ month, height: MONTH_ROW_HEIGHT })),
@@ -81,6 +82,7 @@ export function buildStudentPages(
       title,
       period: formatMonthRange(range),
       summary: formatSummary(months),
+      hasUnmarkedDays: true,
       tableHtml: `<table>${renderTableHeader()}<tbody>${body}</tbody></table>`,
     };
   });

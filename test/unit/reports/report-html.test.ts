@@ -127,6 +127,14 @@ describe('student report', () => {
     ]);
   });
 
+  test.each([
+    'Physics 11B · Roll 7 · Attendance report',
+    'Present on 3 of 4 days',
+    'Blank: not marked',
+  ])('the page reads "%s"', text => {
+    expect(renderPages({ student })[0].text).toContain(text);
+  });
+
   test('no other name and no class total is present', () => {
     expect(renderHtml({ student })).not.toMatch(/Ben|Total present|66\.7%/);
   });
