@@ -37,6 +37,15 @@ function editSheet(pattern, replacement) {
   );
 }
 
+function hideFirstSheet(workbook) {
+  return editEntry(
+    workbook,
+    'xl/workbook.xml',
+    '<sheet ',
+    '<sheet state="hidden" ',
+  );
+}
+
 describe('workbooks', () => {
   test.each(['xlsx', 'biff8', 'ods', 'xlml', 'html'])('reads %s', bookType => {
     expect(listAddedStudents(writeWorkbook({ List: GRID }, bookType))).toEqual(
@@ -53,12 +62,7 @@ describe('workbooks', () => {
 
   test('skips a hidden first sheet', () => {
     const workbook = writeWorkbook({ Lookup: [['Red House']], List: GRID });
-    const content = editEntry(
-      workbook,
-      'xl/workbook.xml',
-      '<sheet ',
-      '<sheet state="hidden" ',
-    );
+    const content = hideFirstSheet(workbook);
     expect(listAddedStudents(content)).toEqual(STUDENTS);
   });
 
@@ -90,17 +94,36 @@ describe('workbooks', () => {
     expect(getImportError(content).code).toBe('fileSizeExceeded');
   });
 
-  test('stacks the tables of an HTML report', () => {
-    const content = `<?xml version="1.0"?><html><table style='width:100%;'><tr><td>Hillside</td></tr></table>
-      <table><tr><th>Roll</th><th>Name</th></tr><tr><td>007</td><td>Zo&eacute; Ruiz</td></tr></table>
-      <table><tr><td>8</td><td>Ben Okoro</td></tr></table></html>`;
-    expect(listAddedStudents(content)).toEqual(STUDENTS);
-  });
+  describe('of several megabytes', () => {
+    const PADDING = ' '.repeat(500);
+    const LONG_GRID = Array.from({ length: 5000 }, (_item, index) => [
+      `Student${PADDING}${index}`,
+    ]);
 
-  test('keeps the space between inline HTML elements', () => {
-    const content =
-      '<table><tr><td><a href="#"><b>Ben</b> <span>Okoro</span></a></td></tr></table>';
-    expect(listAddedStudents(content)).toEqual(['Ben Okoro']);
+    test('rejects too many rows', () => {
+      const { code } = getImportError(writeWorkbook({ List: LONG_GRID }));
+      expect(code).toBe('rowLimitExceeded');
+    });
+
+    test('ignores the rows of a second sheet', () => {
+      expect(
+        listAddedStudents(writeWorkbook({ List: GRID, School: LONG_GRID })),
+      ).toEqual(STUDENTS);
+    });
+
+    test('ignores the rows of a hidden first sheet', () => {
+      const content = hideFirstSheet(
+        writeWorkbook({ School: LONG_GRID, List: GRID }),
+      );
+      expect(listAddedStudents(content)).toEqual(STUDENTS);
+    });
+
+    test('ignores rows that store only white space', () => {
+      const grid = [...GRID, ...LONG_GRID.map(() => [PADDING])];
+      expect(listAddedStudents(writeWorkbook({ List: grid }))).toEqual(
+        STUDENTS,
+      );
+    });
   });
 });
 

@@ -6,7 +6,16 @@ import type { TableRow } from '../import-types';
 export const MAX_COLUMN_COUNT = 256;
 
 // Titles and repeated headers are not data rows, but are not identified yet.
-export const MAX_TABLE_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
+const MAX_TABLE_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
+
+export function assertRowLimit(rowCount: number): void {
+  if (rowCount > MAX_TABLE_ROW_COUNT) {
+    throw new ImportError(
+      'rowLimitExceeded',
+      `rowCount=${rowCount} exceeds ${MAX_TABLE_ROW_COUNT}`,
+    );
+  }
+}
 
 /** Appends a row unless it is blank. Throws once `rows` is far over the limit. */
 export function appendRow(
@@ -18,10 +27,5 @@ export function appendRow(
   if (cells.some(cell => cell && normalizeText(cell))) {
     rows.push({ rowNumber, cells });
   }
-  if (rows.length >= MAX_TABLE_ROW_COUNT) {
-    throw new ImportError(
-      'rowLimitExceeded',
-      `Reached ${MAX_TABLE_ROW_COUNT} non-blank rows at rowNumber=${rowNumber}`,
-    );
-  }
+  assertRowLimit(rows.length);
 }

@@ -1,5 +1,4 @@
 import { decodeHTML } from 'entities';
-import { unzipSync } from 'fflate';
 import {
   read,
   set_cptable,
@@ -9,18 +8,10 @@ import {
   type WorkSheet,
 } from 'xlsx';
 import * as codepageTables from 'xlsx/dist/cpexcel';
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_IMPORT_UNPACKED_MEGABYTES,
-} from '../../../constants/limits';
-import { ImportError } from '../import-error';
 import type { Table, TableRow } from '../import-types';
-import { appendRow, MAX_COLUMN_COUNT, MAX_TABLE_ROW_COUNT } from './row-utils';
-
-const LARGE_WORKBOOK_MEGABYTES = 4;
-
-// SheetJS drops the white space beside a tag, which would join two words.
-const INLINE_TAG = /<\/?(a|b|i|u|em|font|span|strong)\b[^<>]*>/gi;
+import { flattenHtmlTables } from './html-service';
+import { appendRow, MAX_COLUMN_COUNT } from './row-utils';
+import { assertZipLimits } from './zip-limit-service';
 
 const PARSING_OPTIONS: ParsingOptions = {
   dense: true,
@@ -59,9 +50,9 @@ function readSheet(
   };
 }
 
-function readFirstVisibleSheet(bytes: Uint8Array, sheetRows?: number): Table {
+function readFirstVisibleSheet(bytes: Uint8Array): Table {
   const parseWorkbook = (sheets: number): WorkBook =>
-    read(bytes, { ...PARSING_OPTIONS, type: 'array', sheets, sheetRows });
+    read(bytes, { ...PARSING_OPTIONS, type: 'array', sheets });
 
   const workbook = parseWorkbook(0);
   const sheetIndex =
@@ -71,31 +62,9 @@ function readFirstVisibleSheet(bytes: Uint8Array, sheetRows?: number): Table {
     : readSheet(workbook, 0);
 }
 
-/** Sums the sizes in the ZIP directory without inflating any entry. */
-function getUnpackedMegabytes(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount / BYTES_PER_MEGABYTE;
-}
-
 /** Reads .xlsx and .ods content. */
 export function readZipWorkbook(bytes: Uint8Array): Table {
-  const unpackedMegabytes = getUnpackedMegabytes(bytes);
-  if (unpackedMegabytes > MAX_IMPORT_UNPACKED_MEGABYTES) {
-    throw new ImportError(
-      'fileSizeExceeded',
-      `unpackedMegabytes=${unpackedMegabytes} exceeds ${MAX_IMPORT_UNPACKED_MEGABYTES}`,
-    );
-  }
-  if (unpackedMegabytes > LARGE_WORKBOOK_MEGABYTES) {
-    // A truncated read throws rowLimitExceeded much sooner than a full one.
-    readFirstVisibleSheet(bytes, 2 * MAX_TABLE_ROW_COUNT);
-  }
+  assertZipLimits(bytes);
   return readFirstVisibleSheet(bytes);
 }
 
@@ -116,23 +85,12 @@ export function readXmlWorkbook(text: string): Table {
 }
 
 export function readHtmlTables(text: string): Table {
-  // SheetJS detects HTML by its first tags, so the preamble is removed.
-  const tableIndex = text.search(/<table/i);
-  if (tableIndex < 0) {
-    throw new ImportError('parseError', 'The markup has no <table> element');
-  }
-  const workbook = parseMarkup(
-    `<html>${text.slice(tableIndex).replace(INLINE_TAG, '')}`,
-  );
-
-  // A report has a table for its title and for each page. Excel stacks them.
+  const table = readSheet(parseMarkup(flattenHtmlTables(text)), 0);
+  // SheetJS leaves most character references undecoded.
   const rows: TableRow[] = [];
-  for (const sheet of Object.values(workbook.Sheets)) {
-    const rowOffset = rows.at(-1)?.rowNumber ?? 0;
-    for (const { rowNumber, cells } of readSheetRows(sheet)) {
-      const cellTexts = cells.map(cell => decodeHTML(cell));
-      appendRow(rows, rowOffset + rowNumber, cellTexts);
-    }
+  for (const { rowNumber, cells } of table.rows) {
+    const cellTexts = cells.map(cell => decodeHTML(cell));
+    appendRow(rows, rowNumber, cellTexts);
   }
   return { rows, sheetName: null };
 }
