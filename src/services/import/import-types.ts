@@ -39,6 +39,8 @@ export interface Candidate extends StudentFields {
   validationError: string | null;
   /** Why the row appears to be something other than a student. */
   nonStudentReason: string | null;
+  /** Set when the program that saved the file destroyed part of a field. */
+  dataLossReason: string | null;
 }
 
 export type ImportStatus = 'ok' | 'duplicate' | 'invalid';

@@ -47,12 +47,19 @@ test('takes no roll number from phone numbers', () => {
   expect(listAddedStudents(content)).toEqual(NAMES);
 });
 
-test.each(['Physics 11B', 'Class list', 'Name:', 'Student Name List'])(
-  'omits the title "%s" above one column',
-  title => {
-    expect(listAddedStudents([title, ...NAMES].join('\n'))).toEqual(NAMES);
-  },
-);
+test.each([
+  'Physics 11B',
+  'Class list',
+  'Name:',
+  'Student Name List',
+  'Name List',
+  'Choir list',
+  'Chemistry List',
+  'Register',
+  "Mrs Hale's Homeroom",
+])('omits the title "%s" above one column', title => {
+  expect(listAddedStudents([title, ...NAMES].join('\n'))).toEqual(NAMES);
+});
 
 test.each([
   'Adi',
@@ -60,6 +67,9 @@ test.each([
   'Nia',
   'Nimi',
   'Anna Roll',
+  'Peyton List',
+  'Klas Berg',
+  'AMY REGISTER',
   'James Last',
   'Given Banda',
   'Julia Child',

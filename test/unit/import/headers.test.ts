@@ -16,6 +16,8 @@ test.each([
   ['Sponsor Full Name', 'Name', 'Roll'],
   ['User name', 'Pupil', 'UPN'],
   ['Emergency contact name', "Child's name", 'Student No'],
+  ['Your name', "What is your child's full name?", 'Roll'],
+  ['Mãe', 'Nome do aluno', 'Nº de chamada'],
   ['Preferred name', 'Legal name', 'Student ID Number'],
   ['Nom du responsable', "Nom de l'élève", 'N° étudiant'],
   ['Name der Mutter', 'Name des Schülers', 'Matrikel-Nr.'],
@@ -135,6 +137,21 @@ test.each(
 )('reads %s', (_description, content) => {
   expect(listAddedStudents(content)).toEqual(STUDENTS);
   expect(previewRows(content)).toHaveLength(STUDENTS.length);
+});
+
+test('joins a name of several words under a merged header', () => {
+  const content =
+    'STT,Họ và tên,,Ngày sinh\n1,Nguyễn Văn,An,1/1/2014\n2,Trần Thị,Bình,2/2/2014';
+  expect(listAddedStudents(content)).toEqual([
+    'Nguyễn Văn An #1',
+    'Trần Thị Bình #2',
+  ]);
+});
+
+test('does not join an unlabelled last column to a whole name', () => {
+  expect(
+    listAddedStudents('Roll,Name\n17,Ana Ruiz,Leeds\n12,Ben Okoro,York'),
+  ).toEqual(STUDENTS);
 });
 
 test('joins both Spanish surnames', () => {

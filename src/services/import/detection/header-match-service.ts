@@ -1,5 +1,15 @@
-import { hasDigit, parsePhrases } from '../cell-utils';
-import { AMBIGUOUS_WORDS, OTHER_COLUMN_WORDS } from './header-words';
+import {
+  createAlternation,
+  foldPhrase,
+  hasDigit,
+  parsePhrases,
+} from '../cell-utils';
+import {
+  AMBIGUOUS_WORDS,
+  GROUP_HEADERS,
+  NUMBERED_GROUP_WORDS,
+  OTHER_COLUMN_WORDS,
+} from './header-words';
 import {
   findKind,
   isStudentWord,
@@ -29,6 +39,9 @@ const BRACKETED_WORD = /\((\S+)\)/g;
 
 const ambiguousWords = new Set(parsePhrases(AMBIGUOUS_WORDS));
 const otherColumnWords = new Set(parsePhrases(OTHER_COLUMN_WORDS));
+const groupHeaderPattern = new RegExp(
+  `^(${createAlternation(GROUP_HEADERS)}|${createAlternation(NUMBERED_GROUP_WORDS)} (\\d+|.))$`,
+);
 
 /** Matches the longest synonym within `words`. */
 function matchPartialText(words: string[]): HeaderMatch | null {
@@ -63,6 +76,11 @@ export function isNameMatch(match: HeaderMatch | null): match is HeaderMatch {
 export function isNameHeader(text: string): boolean {
   const match = matchWholeText(text);
   return isNameMatch(match) && match.isExact;
+}
+
+/** True for "Girls" and "Group 2". */
+export function isGroupHeader(text: string): boolean {
+  return groupHeaderPattern.test(foldPhrase(text));
 }
 
 /** Classifies `text` as a column header. Null when it is not a known one. */

@@ -31,7 +31,7 @@ export const HEADER_SYNONYMS = {
     given names, given, forename, forenames, christian name, prénom, prénoms,
     vorname, vornamen, rufname, primer nombre, primeiro nome, nome próprio,
     voornaam, roepnaam, förnamn, fornavn, etunimi, imię, imiona, keresztnév,
-    prenume, ad, adı, पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
+    etunimet, prenume, ad, adı, पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
 
   middleName: `
     middle name, middle names, middle, mname, middle initial, mi, other names,
@@ -58,7 +58,8 @@ export const HEADER_SYNONYMS = {
   roll: `
     roll, roll no, roll nos, roll number, roll num, roll id, rno, class roll,
     class roll no, class no, class number, número de lista, no de lista,
-    número de chamada, nr w dzienniku, numer w dzienniku, रोल, रोल नंबर,
+    número de chamada, no de chamada, no chamada, n.l.,
+    nr w dzienniku, numer w dzienniku, रोल, रोल नंबर,
     रोल नम्बर, रोल नं, रोल संख्या, अनुक्रमांक, رقم الجلوس`,
 
   studentId: `
@@ -73,6 +74,7 @@ export const HEADER_SYNONYMS = {
     registration, exam no, exam number, matricule, ine, matrikelnummer,
     matrikelnr, matrícula, matricola, expediente, legajo, nia, stamnummer,
     stamnr, nr albumu, numer albumu, nr indeksu, numer indeksu, okul no,
+    nr matricol, număr matricol, nis, nisn, nim,
     αριθμός μητρώου, номер зачетной книжки, प्रवेश संख्या, प्रवेश क्रमांक,
     नामांकन संख्या, पंजीकरण संख्या, رقم القيد, رقم التسجيل, الرقم الجامعي,
     الرقم الأكاديمي, 学号, 學號, 学籍番号, 학번`,

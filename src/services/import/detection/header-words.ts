@@ -28,6 +28,7 @@ export const OTHER_COLUMN_WORDS = `
   assignment, project, score, marks, points, total, rank, percentage, result,
   attendance, present, absent, fee, fees, amount, balance, email, mail, phone,
   mobile, tel, telephone, whatsapp, address, city, zip, postcode, pincode,
+  ssn, passport, curp, cpf, pesel, personnummer, bsn, klass, luokka,
   aadhaar, aadhar, bank, bus, locker, date, dob, birth, birthday, age, gender,
   sex, status, timestamp, remarks, notes, comments, signature, mon, tue, wed,
   monday, tuesday, wednesday, père, mère, responsable, professeur,
@@ -45,7 +46,7 @@ export const OTHER_COLUMN_WORDS = `
 export const AMBIGUOUS_WORDS = `
   first, last, middle, given, roll, rolle, rola, row, no, mi, sr, sid, nia,
   ine, ad, adı, ime, nimi, név, nama, meno, code, player, child, childs,
-  schüler, scholar, stu, stud, طالب, أسماء, م, ت`;
+  schüler, scholar, stu, stud, nis, nim, طالب, أسماء, م, ت`;
 
 /** Values that stand for a missing number. */
 export const MISSING_VALUE_WORDS = `
@@ -57,12 +58,28 @@ export const CATEGORY_WORDS = `
   student, male, female, boy, girl, yes, no, present, absent, late, active,
   inactive, paid, unpaid, red, green, blue, yellow`;
 
+/** Headers of side-by-side lists that divide one class. */
+export const GROUP_HEADERS = `
+  boys, girls, male, female, males, females, garçons, filles, jungen, mädchen,
+  niños, niñas, hombres, mujeres, meninos, meninas, maschi, femmine, jongens,
+  meisjes, chłopcy, dziewczęta, мальчики, девочки, लड़के, लड़कियाँ, بنين, بنات,
+  ذكور, إناث`;
+
+/** Group headers when a number or a single letter follows: "Team B". */
+export const NUMBERED_GROUP_WORDS =
+  'group, team, table, row, groupe, gruppe, grupo, gruppo, groep';
+
 /** Words that mark a title above a list that has no header. */
 export const TITLE_WORDS = `
-  list, roster, register, attendance, students, names, class, section, grade,
-  year, term, semester, session, period, batch, course, subject, teacher,
-  school, academy, college, university, institute, department, club,
-  vidyalaya, liste, classe, école, lycée, klasse, klassenliste, schule,
-  gymnasium, lista, listado, clase, curso, colegio, escuela, elenco, scuola,
-  turma, escola, klas, klasa, список, класс, школа, सूची, कक्षा, विद्यालय,
-  قائمة, كشف, الصف, مدرسة`;
+  attendance, students, pupils, names, class, homeroom, section, year, term,
+  semester, session, period, course, subject, teacher, school, academy,
+  college, university, institute, department, club, vidyalaya, maths,
+  grade, batch, mathematics, science, physics, chemistry, biology, history,
+  geography, roster,
+  liste, classe, école, lycée, klasse, klassenliste, schule, gymnasium,
+  listado, clase, curso, alumnos, colegio, escuela, elenco, scuola, turma,
+  alunos, escola, klasa, список, класс, школа, सूची, कक्षा, विद्यालय, قائمة,
+  كشف, الصف, مدرسة`;
+
+/** Title words that are also parts of names, as in "Peyton List". */
+export const AMBIGUOUS_TITLE_WORDS = 'list, register, lista, klas';

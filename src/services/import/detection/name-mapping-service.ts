@@ -1,59 +1,32 @@
-import { isNameLike, isSingleWord, splitWords } from '../cell-utils';
+import { isNameLike, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
-import { getCell, isMajority, listColumns } from '../table-utils';
-import {
-  findColumn,
-  isInferable,
-  listIndices,
-  type Column,
-} from './column-utils';
-import { isNameMatch } from './header-match-service';
-import { inferNameColumns, isNamePartColumn } from './name-inference-service';
+import { isMajority, listColumns } from '../table-utils';
+import { isInferable, listIndices, type Column } from './column-utils';
+import { isGroupHeader, isNameMatch } from './header-match-service';
+import { inferNameColumns } from './name-inference-service';
+import { findNameColumns } from './name-part-service';
 import { hasStudentWord } from './synonym-service';
 
-/** Whether the names in `column` already include those in `partColumn`. */
-function includesPart(
-  rows: TableRow[],
-  column: number,
-  partColumn: number,
-): boolean {
-  return isMajority(rows, row => {
-    const words = splitWords(getCell(row, column));
-    return splitWords(getCell(row, partColumn)).some(word =>
-      words.includes(word),
-    );
-  });
+/** The first of several lists under headers such as "Boys" and "Girls". */
+function findGroupColumn(columns: Column[]): number | undefined {
+  // A merged header starts above the numbers, one column before the names.
+  const groupColumns = columns.filter(
+    ({ index, header, values }) =>
+      isGroupHeader(header || (columns[index - 1]?.header ?? '')) &&
+      isMajority(values, isNameLike),
+  );
+  return groupColumns.length > 1 ? groupColumns[0].index : undefined;
 }
 
-function findNameColumns(rows: TableRow[], columns: Column[]): number[] {
-  const fullName = findColumn(columns, 'fullName');
-  if (fullName !== undefined) {
-    return [fullName];
-  }
-  const name = findColumn(columns, 'name');
-  const firstName = findColumn(columns, 'firstName');
-  const lastName = findColumn(columns, 'lastName');
-  const part = lastName ?? firstName;
-
-  if (name !== undefined && part === undefined) {
-    const isMergedHeader =
-      columns.some(({ index, header }) => index === name + 1 && !header) &&
-      [name, name + 1].every(column => isNamePartColumn(rows, column));
-    return isMergedHeader ? [name, name + 1] : [name];
-  }
-  if (
-    name !== undefined &&
-    part !== undefined &&
-    includesPart(rows, name, part)
-  ) {
-    return [name];
-  }
-  return [
-    firstName ?? name ?? findColumn(columns, 'shortName'),
-    findColumn(columns, 'middleName'),
-    lastName ?? name,
-    findColumn(columns, 'secondLastName'),
-  ].filter(column => column !== undefined);
+/** In a form that asks for "your child's name", "Your name" is the parent's. */
+function omitRespondentColumns(columns: Column[]): Column[] {
+  const isChildColumn = ({ header, match }: Column): boolean =>
+    isNameMatch(match) && /\bchild/i.test(header);
+  return columns.some(isChildColumn)
+    ? columns.filter(
+        column => isChildColumn(column) || !/\byour\b/i.test(column.header),
+      )
+    : columns;
 }
 
 function hasExactHeader({ match }: Column): boolean {
@@ -69,8 +42,11 @@ function hasWholeNames({ match, values }: Column): boolean {
 /** The columns that form the name, in first, middle, last order. */
 export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
   // A "Student" column can hold IDs, and a "Full name" column can be empty.
-  const textColumns = columns.filter(({ match, values }) =>
-    match?.kind === 'name' ? isMajority(values, isNameLike) : values.length > 0,
+  const textColumns = omitRespondentColumns(columns).filter(
+    ({ match, values }) =>
+      match?.kind === 'name'
+        ? isMajority(values, isNameLike)
+        : values.length > 0,
   );
   // Beside a whole name, a partial match such as "Sponsor Surname" is irrelevant.
   const textNameColumns = findNameColumns(
@@ -81,6 +57,10 @@ export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
   );
   if (textNameColumns.length > 0) {
     return textNameColumns;
+  }
+  const groupColumn = findGroupColumn(columns);
+  if (groupColumn !== undefined) {
+    return [groupColumn];
   }
   // A lone header is a title, and says nothing about the column below it.
   if (columns.filter(({ header }) => header).length <= 1) {

@@ -22,10 +22,10 @@ export const ROLL_CONFIDENCE = {
 
 const MIN_DISTINCT_RATIO = 0.7;
 const MIN_ASCENDING_COUNT = 4;
-const IDENTIFIER = /^#?(\p{Lu}{1,4} )?[\p{L}\p{N}/_-]+\.?$/u;
+const IDENTIFIER = /^#?(\p{Lu}{1,4} )?[\p{L}\p{N}/_-]+(\.0?)?$/u;
 const DATE = /^(\d{1,2}[/-]\w{1,3}[/-](\d\d){1,2}|\d{4}[/-]\d\d?[/-]\d\d?)$/;
 const PHONE_NUMBER = /^(\d[ -]?){10,11}$/;
-const SMALL_NUMBER = /^(?!0)\p{Nd}{1,4}$/u;
+const SMALL_NUMBER = /^(?!0)\p{Nd}{1,4}(\.0)?$/u;
 
 export function isIdentifier(text: string): boolean {
   return (

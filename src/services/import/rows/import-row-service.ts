@@ -39,7 +39,9 @@ export function classifyCandidates(
 
   function classifyCandidate(candidate: Candidate): Classification {
     const invalidReason =
-      candidate.nonStudentReason ?? candidate.validationError;
+      candidate.dataLossReason ??
+      candidate.nonStudentReason ??
+      candidate.validationError;
     if (invalidReason) {
       return { status: 'invalid', reason: invalidReason };
     }

@@ -7,6 +7,7 @@ import {
   splitWords,
 } from '../cell-utils';
 import { MISSING_VALUE_WORDS } from '../detection/header-words';
+import type { FieldTexts } from './field-service';
 import {
   AMBIGUOUS_ROLES,
   GENERATED_ACCOUNT_NAMES,
@@ -23,9 +24,7 @@ import {
 
 export const LABEL_REASON = 'Not a student';
 
-export interface RowTexts {
-  name: string;
-  rollNo: string;
+interface RowTexts extends FieldTexts {
   role: string;
   /** The cell of the serial number column, where a footer often starts. */
   serial: string;
@@ -36,9 +35,6 @@ export interface RunningTotals {
   studentCount: number;
   rollNumberSum: number;
 }
-
-// Excel writes "?" for each letter that the encoding of a plain CSV lacks.
-const SUBSTITUTED_LETTER = /\?[?\p{L}]/u;
 
 const missingValueWords = new Set(parsePhrases(MISSING_VALUE_WORDS));
 const roleWords = new Set(
@@ -117,9 +113,6 @@ export function getNonStudentReason(
   const { name, role } = texts;
   if (isLabelRow(texts, totals)) {
     return LABEL_REASON;
-  }
-  if (SUBSTITUTED_LETTER.test(name)) {
-    return 'Letters are missing. Save the list as "CSV UTF-8" or .xlsx';
   }
   if (name && !hasLetter(name)) {
     return 'Name has no letters';

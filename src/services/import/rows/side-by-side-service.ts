@@ -1,55 +1,71 @@
-import { isNameLike } from '../cell-utils';
+import { foldPhrase, isNameLike } from '../cell-utils';
+import { isGroupHeader } from '../detection/header-match-service';
 import type { ColumnMapping, TableRow } from '../import-types';
 import {
-  getCell,
   getColumnValues,
+  isMajority,
   joinCells,
   listColumns,
+  takeSample,
 } from '../table-utils';
 
-/** Moves a list that continues in further columns below its first part. */
+/** True for "Roll No." and "ROLL NO", and for "Boys" and "Girls". */
+function areHeadersEquivalent(first = '', second = ''): boolean {
+  return (
+    foldPhrase(first) === foldPhrase(second) ||
+    (isGroupHeader(first) && isGroupHeader(second))
+  );
+}
+
+/** Moves each list in further columns below the first list. */
 export function stackSideBySideLists(
   rows: TableRow[],
   headers: string[],
   { nameColumns, rollColumn }: ColumnMapping,
 ): TableRow[] {
-  if (rows.length === 0 || nameColumns.length === 0) {
+  if (nameColumns.length === 0) {
     return rows;
   }
   const columns =
     rollColumn === null ? nameColumns : [...nameColumns, rollColumn];
 
+  function hasNames(offset: number): boolean {
+    const values = getColumnValues(takeSample(rows), nameColumns[0] + offset);
+    return isMajority(values, isNameLike);
+  }
+
   function hasRepeatedHeaders(offset: number): boolean {
-    return columns.every(
-      column => headers[column] && headers[column + offset] === headers[column],
+    return (
+      columns.some(column => headers[column]) &&
+      columns.every(column =>
+        areHeadersEquivalent(headers[column], headers[column + offset]),
+      )
     );
   }
 
   function hasContinuedNumbering(offset: number): boolean {
-    if (
-      headers.length > 0 ||
-      rollColumn === null ||
-      !isNameLike(getCell(rows[0], nameColumns[0] + offset))
-    ) {
+    if (rollColumn === null) {
       return false;
     }
     const numbers = getColumnValues(rows, rollColumn + offset).map(Number);
-    const firstNumber = Number(getColumnValues(rows, rollColumn).at(-1)) + 1;
+    const nextNumber = Number(getColumnValues(rows, rollColumn).at(-1)) + 1;
     return (
       numbers.length > 1 &&
-      numbers.every((number, index) => number === firstNumber + index)
+      numbers.every((number, index) => number === nextNumber + index)
     );
   }
 
+  const isListOffset =
+    headers.length > 0 ? hasRepeatedHeaders : hasContinuedNumbering;
   const offsets = listColumns(rows).filter(
-    offset =>
-      offset > 0 &&
-      (hasRepeatedHeaders(offset) || hasContinuedNumbering(offset)),
+    offset => offset > 0 && isListOffset(offset) && hasNames(offset),
   );
-  const continuedRows = offsets
+  if (offsets.length === 0) {
+    return rows;
+  }
+  return [0, ...offsets]
     .flatMap(offset =>
       rows.map(row => ({ ...row, cells: row.cells.slice(offset) })),
     )
     .filter(row => joinCells(row, columns));
-  return [...rows, ...continuedRows];
 }
