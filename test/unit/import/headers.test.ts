@@ -18,6 +18,8 @@ test.each([
   ['Emergency contact name', "Child's name", 'Student No'],
   ['Your name', "What is your child's full name?", 'Roll'],
   ['Mãe', 'Nome do aluno', 'Nº de chamada'],
+  ['Father', 'Name', 'Local ID'],
+  ['Father', 'Name', 'Symbol No.'],
   ['Preferred name', 'Legal name', 'Student ID Number'],
   ['Nom du responsable', "Nom de l'élève", 'N° étudiant'],
   ['Name der Mutter', 'Name des Schülers', 'Matrikel-Nr.'],
@@ -50,6 +52,12 @@ test.each([
   ['Family name', 'Given name(s)'],
   ['Name', 'Vorname'],
   ['NOM', 'PRENOM'],
+  ["Nom d'usage", 'Prénom 1'],
+  ['Nom de naissance', 'Prénom'],
+  ['Langname', 'Vorname'],
+  ['Surname', 'Called'],
+  ['1er Apellido', 'Nombre'],
+  ['النسب', 'الإسم'],
   ['Apellidos', 'Nombre'],
   ['Cognome', 'Nome'],
   ['Efternamn', 'Förnamn'],
@@ -129,6 +137,10 @@ test.each(
     Rhif,Enw llawn
     17,Ana Ruiz
     12,Ben Okoro`,
+    'generated headers': `
+    Column1,Column2
+    17,Ana Ruiz
+    12,Ben Okoro`,
     'an unknown name header': `
     Roll No,Father,Cadet
     17,Luis Ruiz,Ana Ruiz
@@ -154,6 +166,12 @@ test('does not join an unlabelled last column to a whole name', () => {
   ).toEqual(STUDENTS);
 });
 
+test('does not take the column after a first name for a surname', () => {
+  expect(
+    listAddedStudents('First name,Instrument\nAna,Flute\nBen,Piano'),
+  ).toEqual(['Ana', 'Ben']);
+});
+
 test('joins both Spanish surnames', () => {
   const content = 'Apellido paterno,Apellido materno,Nombre(s)\nRuiz,Soto,Ana';
   expect(listAddedStudents(content)).toEqual(['Ana Ruiz Soto']);
@@ -164,6 +182,7 @@ test.each([
   ['Mobile No', '5550101234', '5550101299'],
   ['Week 1', '1', '2'],
   ['Number', '+44 7700 900123', '+44 7700 900456'],
+  ['Postal Code', '90210', '10001'],
   ['Bus No', 'B12', 'B7'],
   ['Email ID', 'a1@example.org', 'b2@example.org'],
   ['Joined', '12/03/2026', '14/03/2026'],

@@ -6,6 +6,7 @@ import {
   takeSample,
 } from '../table-utils';
 import {
+  isGeneratedHeader,
   isNameMatch,
   matchHeader,
   type ColumnKind,
@@ -23,7 +24,8 @@ export interface Column {
 
 export function describeColumns(headers: string[], rows: TableRow[]): Column[] {
   return listColumns(rows).map(index => {
-    const header = headers[index] ?? '';
+    const text = headers[index] ?? '';
+    const header = isGeneratedHeader(text) ? '' : text;
     const values = takeSample(getColumnValues(rows, index));
     return { index, header, match: matchHeader(header), values };
   });

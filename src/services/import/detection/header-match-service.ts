@@ -35,6 +35,7 @@ const MAX_SYNONYM_WORD_COUNT = 4;
 
 // A question number, a bracketed remark, or "as per school records".
 const REMARKS = /^\d+[.)]|\(.*?\)|\[.*?\]|\bas (per|in|on)\b.*/gi;
+const GENERATED_HEADER = /^(columna?|colonn[ae]|coluna|spalte|field) ?\d+$/i;
 const BRACKETED_WORD = /\((\S+)\)/g;
 
 const ambiguousWords = new Set(parsePhrases(AMBIGUOUS_WORDS));
@@ -76,6 +77,11 @@ export function isNameMatch(match: HeaderMatch | null): match is HeaderMatch {
 export function isNameHeader(text: string): boolean {
   const match = matchWholeText(text);
   return isNameMatch(match) && match.isExact;
+}
+
+/** True for "Column1", which Excel gives to a column without a header. */
+export function isGeneratedHeader(text: string): boolean {
+  return GENERATED_HEADER.test(text);
 }
 
 /** True for "Girls" and "Group 2". */

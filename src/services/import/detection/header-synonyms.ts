@@ -29,9 +29,10 @@ export const HEADER_SYNONYMS = {
   firstName: `
     first name, first names, first, name first, fname, given name,
     given names, given, forename, forenames, christian name, prénom, prénoms,
-    vorname, vornamen, rufname, primer nombre, primeiro nome, nome próprio,
-    voornaam, roepnaam, förnamn, fornavn, etunimi, imię, imiona, keresztnév,
-    etunimet, prenume, ad, adı, पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
+    prénom 1, vorname, vornamen, rufname, primer nombre, primeiro nome,
+    nome próprio, voornaam, voornamen, roepnaam, förnamn, fornavn, etunimi,
+    imię, imiona, keresztnév, etunimet, prenume, ad, adı, पहला नाम, प्रथम नाम,
+    الاسم الأول, الاسم الشخصي`,
 
   middleName: `
     middle name, middle names, middle, mname, middle initial, mi, other names,
@@ -41,26 +42,27 @@ export const HEADER_SYNONYMS = {
 
   lastName: `
     last name, last names, last, name last, lname, surname, surnames,
-    family name, second name, nom de famille, nachname, familienname, zuname,
-    apellido, apellidos, primer apellido, apellido 1, apellido paterno,
-    cognome, cognoms, sobrenome, apelido, último nome, achternaam,
-    familienaam, efternamn, efternavn, etternavn, sukunimi, nazwisko,
-    příjmení, priezvisko, prezime, vezetéknév, soyad, soyadı, επώνυμο,
-    фамилия, прізвище, उपनाम, कुलनाम, अंतिम नाम, اسم العائلة, الاسم الأخير,
-    الاسم العائلي, اللقب`,
+    family name, second name, nom de famille, nom d'usage, nom de naissance,
+    nachname, familienname, zuname, apellido, apellidos, primer apellido,
+    1er apellido, apellido 1, apellido paterno, cognome, cognoms, sobrenome,
+    apelido, último nome, achternaam, familienaam, efternamn, efternavn,
+    etternavn, sukunimi, nazwisko, příjmení, priezvisko, prezime, vezetéknév,
+    soyad, soyadı, επώνυμο, фамилия, прізвище, उपनाम, कुलनाम, अंतिम नाम,
+    اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب, النسب`,
 
-  secondLastName: 'segundo apellido, apellido 2, apellido materno',
+  secondLastName: `
+    segundo apellido, 2º apellido, 2do apellido, apellido 2, apellido materno`,
 
   // Replaces a missing first name.
   shortName:
-    'preferred name, preferred first name, nickname, known as, initials',
+    'preferred name, preferred first name, nickname, known as, initials, voorletters',
 
   roll: `
     roll, roll no, roll nos, roll number, roll num, roll id, rno, class roll,
     class roll no, class no, class number, número de lista, no de lista,
-    número de chamada, no de chamada, no chamada, n.l.,
-    nr w dzienniku, numer w dzienniku, रोल, रोल नंबर,
-    रोल नम्बर, रोल नं, रोल संख्या, अनुक्रमांक, رقم الجلوس`,
+    número de chamada, no de chamada, no chamada, n.l., nr w dzienniku,
+    numer w dzienniku, रोल, रोल नंबर, रोल नम्बर, रोल नं, रोल संख्या,
+    अनुक्रमांक, رقم الجلوس`,
 
   studentId: `
     sis id, sis user id, org defined id, id number, identifier, sid, upn, usn,
@@ -71,13 +73,13 @@ export const HEADER_SYNONYMS = {
     register number, reg no, regd no, regn no, reg number, reg id, index no,
     index number, matric no, matric number, matriculation number, gr no,
     hall ticket no, hall ticket number, university id, school id, college id,
-    registration, exam no, exam number, matricule, ine, matrikelnummer,
-    matrikelnr, matrícula, matricola, expediente, legajo, nia, stamnummer,
-    stamnr, nr albumu, numer albumu, nr indeksu, numer indeksu, okul no,
-    nr matricol, număr matricol, nis, nisn, nim,
-    αριθμός μητρώου, номер зачетной книжки, प्रवेश संख्या, प्रवेश क्रमांक,
-    नामांकन संख्या, पंजीकरण संख्या, رقم القيد, رقم التسجيل, الرقم الجامعي,
-    الرقم الأكاديمي, 学号, 學號, 学籍番号, 학번`,
+    registration, exam no, exam number, matricule, no d'inscription, ine,
+    matrikelnummer, matrikelnr, matrícula, matricola, expediente, legajo, nia,
+    stamnummer, stamnr, nr albumu, numer albumu, nr indeksu, numer indeksu,
+    okul no, nr matricol, număr matricol, nis, nisn, nim, αριθμός μητρώου,
+    номер зачетной книжки, प्रवेश संख्या, प्रवेश क्रमांक, नामांकन संख्या,
+    पंजीकरण संख्या, رقم القيد, رقم التسجيل, الرقم الجامعي, الرقم الأكاديمي,
+    الرقم المدرسي, 学号, 學號, 学籍番号, 학번`,
 
   id: `
     id, id no, uid, user id, code, identifiant, kennung, código, codice,

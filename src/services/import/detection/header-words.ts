@@ -28,11 +28,12 @@ export const OTHER_COLUMN_WORDS = `
   assignment, project, score, marks, points, total, rank, percentage, result,
   attendance, present, absent, fee, fees, amount, balance, email, mail, phone,
   mobile, tel, telephone, whatsapp, address, city, zip, postcode, pincode,
-  ssn, passport, curp, cpf, pesel, personnummer, bsn, klass, luokka,
+  postal, cell, mob, ph, hp, fax, door, flat, route, account, receipt,
+  national, ssn, passport, curp, cpf, pesel, personnummer, bsn, klass, luokka,
   aadhaar, aadhar, bank, bus, locker, date, dob, birth, birthday, age, gender,
   sex, status, timestamp, remarks, notes, comments, signature, mon, tue, wed,
   monday, tuesday, wednesday, père, mère, responsable, professeur,
-  utilisateur, classe, groupe, école, sexe, naissance, note, vater, vaters,
+  utilisateur, classe, groupe, école, sexe, lieu, année, note, vater, vaters,
   mutter, eltern, erziehungsberechtigte, lehrer, benutzername, klasse, kurs,
   schule, geschlecht, geburtsdatum, plz, telefon, adresse, padre, madre,
   apoderado, profesor, docente, usuario, curso, grupo, escuela, sexo, fecha,
@@ -73,13 +74,12 @@ export const NUMBERED_GROUP_WORDS =
 export const TITLE_WORDS = `
   attendance, students, pupils, names, class, homeroom, section, year, term,
   semester, session, period, course, subject, teacher, school, academy,
-  college, university, institute, department, club, vidyalaya, maths,
-  grade, batch, mathematics, science, physics, chemistry, biology, history,
-  geography, roster,
-  liste, classe, école, lycée, klasse, klassenliste, schule, gymnasium,
-  listado, clase, curso, alumnos, colegio, escuela, elenco, scuola, turma,
-  alunos, escola, klasa, список, класс, школа, सूची, कक्षा, विद्यालय, قائمة,
-  كشف, الصف, مدرسة`;
+  college, university, institute, department, club, vidyalaya, maths, grade,
+  batch, mathematics, science, physics, chemistry, biology, history,
+  geography, roster, liste, classe, école, lycée, klasse, klassenliste,
+  schule, gymnasium, listado, clase, curso, alumnos, colegio, escuela, elenco,
+  scuola, turma, alunos, escola, klasa, список, класс, школа, सूची, कक्षा,
+  विद्यालय, قائمة, كشف, الصف, مدرسة`;
 
 /** Title words that are also parts of names, as in "Peyton List". */
 export const AMBIGUOUS_TITLE_WORDS = 'list, register, lista, klas';

@@ -1,7 +1,7 @@
 import { splitWords } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import { getCell, isMajority } from '../table-utils';
-import { findColumn, type Column } from './column-utils';
+import { findColumn, listIndices, type Column } from './column-utils';
 import { isNamePartColumn } from './name-inference-service';
 
 /** Whether the names in `column` already include those in `partColumn`. */
@@ -37,6 +37,22 @@ function expandMergedHeader(
     : [column];
 }
 
+/** The columns before and after `column`, if they hold name parts under unknown headers. */
+function findAdjacentParts(
+  rows: TableRow[],
+  columns: Column[],
+  column: number,
+): (number | undefined)[] {
+  const unknownColumns = listIndices(columns.filter(({ match }) => !match));
+  const isAdjacentPart = (index: number): boolean =>
+    unknownColumns.includes(index) &&
+    isNamePartColumn(rows, index) &&
+    isNamePartColumn(rows, column);
+  return [column - 1, column + 1].map(index =>
+    isAdjacentPart(index) ? index : undefined,
+  );
+}
+
 /** The whole name or its parts, by their headers. Empty without a name header. */
 export function findNameColumns(rows: TableRow[], columns: Column[]): number[] {
   const fullName = findColumn(columns, 'fullName');
@@ -47,21 +63,26 @@ export function findNameColumns(rows: TableRow[], columns: Column[]): number[] {
   const firstName = findColumn(columns, 'firstName');
   const lastName = findColumn(columns, 'lastName');
   const part = lastName ?? firstName;
+  if (name !== undefined) {
+    if (part === undefined) {
+      return expandMergedHeader(rows, columns, name);
+    }
+    if (includesPart(rows, name, part)) {
+      return [name];
+    }
+  }
 
-  if (name !== undefined && part === undefined) {
-    return expandMergedHeader(rows, columns, name);
-  }
-  if (
-    name !== undefined &&
-    part !== undefined &&
-    includesPart(rows, name, part)
-  ) {
-    return [name];
-  }
+  const [previousPart, nextPart] =
+    part === undefined ? [] : findAdjacentParts(rows, columns, part);
   return [
-    firstName ?? name ?? findColumn(columns, 'shortName'),
+    firstName ??
+      name ??
+      findColumn(columns, 'shortName') ??
+      previousPart ??
+      nextPart,
     findColumn(columns, 'middleName'),
-    lastName ?? name,
+    // A list can have first names alone, so the column after them proves nothing.
+    lastName ?? name ?? previousPart,
     findColumn(columns, 'secondLastName'),
   ].filter(column => column !== undefined);
 }

@@ -38,11 +38,10 @@ export function mapRollColumn(
   const unknownColumns = columns.filter(
     column => isInferable(column) && !hasDigit(column.header),
   );
-  // Unordered numbers under any other header are usually marks.
-  const hasHeader = columns.some(({ header }) => header);
-  const nonMarkColumns = hasHeader
-    ? unknownColumns.filter(hasIdSuffix)
-    : columns;
+  // Unordered numbers under an unknown header are usually marks.
+  const fallbackConfidence = columns.some(({ header }) => header)
+    ? ROLL_CONFIDENCE.serial
+    : ROLL_CONFIDENCE.unordered;
   const inferColumn = (
     options: Column[],
     minConfidence: number,
@@ -53,10 +52,13 @@ export function mapRollColumn(
     findColumn(idColumns, 'roll') ??
     findColumn(idColumns, 'studentId') ??
     findColumn(idColumns, 'id') ??
+    inferColumn(
+      unknownColumns.filter(hasIdSuffix),
+      ROLL_CONFIDENCE.unordered,
+    ) ??
     findColumn(idColumns, 'number') ??
     inferColumn(unknownColumns, ROLL_CONFIDENCE.code) ??
     findColumn(idColumns, 'serial') ??
-    inferColumn(unknownColumns, ROLL_CONFIDENCE.serial) ??
-    inferColumn(nonMarkColumns, ROLL_CONFIDENCE.unordered)
+    inferColumn(unknownColumns, fallbackConfidence)
   );
 }

@@ -13,7 +13,11 @@ import {
   isMajority,
   takeSample,
 } from '../table-utils';
-import { isGroupHeader, matchHeader } from './header-match-service';
+import {
+  isGeneratedHeader,
+  isGroupHeader,
+  matchHeader,
+} from './header-match-service';
 import { CATEGORY_WORDS, MISSING_VALUE_WORDS } from './header-words';
 import { isNamePartColumn } from './name-inference-service';
 import { countTitleRows } from './title-service';
@@ -64,7 +68,10 @@ function hasGroupHeaders(firstRow: TableRow, otherRows: TableRow[]): boolean {
 }
 
 function startsWithHeader([firstRow, ...otherRows]: TableRow[]): boolean {
-  if (hasGroupHeaders(firstRow, otherRows)) {
+  if (
+    firstRow.cells.some(isGeneratedHeader) ||
+    hasGroupHeaders(firstRow, otherRows)
+  ) {
     return true;
   }
   // A header has words where the other rows have numbers, dates or addresses.

@@ -6,11 +6,7 @@ import { splitTable } from '../detection/layout-service';
 import type { Candidate, TableLayout, TableRow } from '../import-types';
 import { getCell } from '../table-utils';
 import { createFieldReader, getDataLossReason } from './field-service';
-import {
-  getNonStudentReason,
-  type RowTexts,
-  type RunningTotals,
-} from './non-student-service';
+import { getNonStudentReason, type RunningTotals } from './non-student-service';
 import { stackSideBySideLists } from './side-by-side-service';
 
 /** Reads and validates each data row, omitting repeated titles and headers. */

@@ -23,11 +23,11 @@ export const LABEL_WORDS = `
   score, date, present, absent, absentees, attendance, boys, girls, male,
   female, students, pupils, sign, signed, remarks, note, notes, weight,
   posting, continued, combined, jumlah, yhteensä, celkem, összesen, σύνολο,
-  effectif, moyenne, garçons, filles, élèves, summe,
-  gesamt, insgesamt, anzahl, durchschnitt, datum, jungen, mädchen, promedio,
-  fecha, alumnos, estudiantes, totale, alunni, alunos, totaal, aantal,
-  gemiddelde, totalt, razem, toplam, итого, всего, कुल, योग, दिनांक, المجموع,
-  مجموع, الإجمالي, إجمالي, العدد, عدد, التاريخ`;
+  effectif, moyenne, garçons, filles, élèves, summe, gesamt, insgesamt,
+  anzahl, durchschnitt, datum, jungen, mädchen, promedio, fecha, alumnos,
+  estudiantes, totale, alunni, alunos, totaal, aantal, gemiddelde, totalt,
+  razem, toplam, итого, всего, कुल, योग, दिनांक, المجموع, مجموع, الإجمالي,
+  إجمالي, العدد, عدد, التاريخ`;
 
 export const LABEL_QUALIFIERS = `
   no, number, grand, sub, overall, daily, class, section, subject, form,
@@ -39,19 +39,22 @@ export const LABEL_QUALIFIERS = `
 export const LABEL_CONNECTORS = 'of, the, in, on, s, de, des, d, la, der';
 
 /** A label when nothing else is in the cell. */
-export const LABEL_PHRASES = 'test student, student test, demo student, h.o.d';
+export const LABEL_PHRASES = `
+  test student, student test, demo student, h.o.d, mean, sum, std dev,
+  standard deviation, confidential`;
 
 /** A label whatever follows. */
 export const LABEL_PREFIXES = `
   signature, signatures, class teacher, head of, total no, total number,
   prepared by, checked by, verified by, approved by, submitted by, signed by,
-  printed, generated, exported, downloaded, report generated, last updated,
-  end of, this is, out of, unterschrift, erstellt am, gedruckt am, édité le,
-  imprimé le, fait à, firma, assinatura, handtekening, podpis, подпись,
-  हस्ताक्षर, توقيع, التوقيع`;
+  powered by, printed, generated, exported, downloaded, report generated,
+  last updated, end of, this is, out of, unterschrift, erstellt am,
+  gedruckt am, édité le, imprimé le, fait à, firma, assinatura, handtekening,
+  podpis, подпись, हस्ताक्षर, توقيع, التوقيع`;
 
 /** A label whatever precedes. */
-export const LABEL_SUFFIXES = 'signature, हस्ताक्षर, previewuser';
+export const LABEL_SUFFIXES =
+  'signature, हस्ताक्षर, in charge, incharge, previewuser';
 
 /** A heading when a number or a single letter follows: "Section B". */
 export const HEADING_WORDS = `

@@ -7,6 +7,7 @@ import {
   splitWords,
 } from '../cell-utils';
 import { MISSING_VALUE_WORDS } from '../detection/header-words';
+import { isIdentifier } from '../detection/roll-inference-service';
 import type { FieldTexts } from './field-service';
 import {
   AMBIGUOUS_ROLES,
@@ -35,6 +36,9 @@ export interface RunningTotals {
   studentCount: number;
   rollNumberSum: number;
 }
+
+// As in "Total: 30", "P = Present" and a report's copyright line.
+const LABEL_PUNCTUATION = /:( |$)|[=©]|^www\.|^https?:/;
 
 const missingValueWords = new Set(parsePhrases(MISSING_VALUE_WORDS));
 const roleWords = new Set(
@@ -67,7 +71,7 @@ function isLabel(text: string): boolean {
     );
   return (
     hasOnlyLabelWords ||
-    /:( |$)/.test(text) ||
+    LABEL_PUNCTUATION.test(text) ||
     labelPattern.test(words.join(' '))
   );
 }
@@ -102,7 +106,9 @@ function isLabelRow(
   if ([rollNo, serial].some(isLabelCell)) {
     return true;
   }
-  return (isAggregate(rollNo, totals) || !hasDigit(rollNo)) && isLabel(name);
+  return (
+    (isAggregate(rollNo, totals) || !isIdentifier(rollNo)) && isLabel(name)
+  );
 }
 
 /** Null for a student. */
