@@ -37,7 +37,7 @@ test('a keystroke scrolls a long result list to the top', async ({ page }) => {
   await pressButton(page, 'Search classes and students');
   await page.keyboard.type('a');
   const heading = getVisibleText(page, /^Students · \d+$/);
-  await getVisibleText(page, /^Classes · \d+$/).hover();
+  await heading.hover();
   await page.mouse.wheel(0, 5000);
   await expect(heading).not.toBeInViewport();
   await enterText(page, SEARCH_FIELD, 'an');
