@@ -22,7 +22,7 @@ export function renderColumns(width: number, columnCount: number = 1): string {
 
 export function renderWeekday(date: LocalDate): string {
   const weekday = formatDate(date, 'shortWeekday').slice(0, 2);
-  return `<small>${weekday}</small>`;
+  return `<p>${weekday}</p>`;
 }
 
 export function renderMarkCell(mark: Mark, captionHtml: string = ''): string {

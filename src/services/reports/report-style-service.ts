@@ -69,8 +69,8 @@ tfoot tr { height: ${TABLE.totalRowHeight}px; font-weight: 700; }
 th, tfoot td, .unmarked { background: ${palette.surface}; }
 .roll, .label { padding: ${TABLE.cellPaddingY}px ${TABLE.cellPaddingX}px; }
 .label { text-align: left; }
-small, .small { ${formatFont(FONTS.smallCell)} }
-small { display: block; color: ${palette.textSecondary}; font-weight: 400; }
+table p, .small { ${formatFont(FONTS.smallCell)} }
+table p { color: ${palette.textSecondary}; font-weight: 400; }
 .absent { background: ${palette.dangerSurface}; color: ${palette.dangerText}; font-weight: 700; }
 .below-target { background: ${palette.warningSurface}; font-weight: 700; }
 `;
