@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import {
   generateClassGrid,
@@ -51,6 +53,11 @@ describe('workbooks', () => {
     expect(listAddedStudents(writeWorkbook({ List: GRID }, bookType))).toEqual(
       STUDENTS,
     );
+  });
+
+  test('reads a streamed ZIP64 workbook', () => {
+    const path = join(__dirname, '../../fixtures/import/streamed_zip64.xlsx');
+    expect(listAddedStudents(readFileSync(path))).toEqual(STUDENTS);
   });
 
   test('names the sheet only when there are several', () => {

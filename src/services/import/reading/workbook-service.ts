@@ -1,4 +1,5 @@
 import { decodeHTML } from 'entities';
+import { unzipSync, zipSync } from 'fflate';
 import {
   read,
   set_cptable,
@@ -12,6 +13,9 @@ import type { Table, TableRow } from '../import-types';
 import { flattenHtmlTables } from './html-service';
 import { appendRow, MAX_COLUMN_COUNT } from './row-utils';
 import { assertZipLimits } from './zip-limit-service';
+
+const ZIP_VERSION_OFFSET = 4;
+const ZIP64_VERSION = 45;
 
 const PARSING_OPTIONS: ParsingOptions = {
   dense: true,
@@ -65,7 +69,11 @@ function readFirstVisibleSheet(bytes: Uint8Array): Table {
 /** Reads .xlsx and .ods content. */
 export function readZipWorkbook(bytes: Uint8Array): Table {
   assertZipLimits(bytes);
-  return readFirstVisibleSheet(bytes);
+  // SheetJS misreads the entry sizes of a streamed ZIP64, so it is repacked.
+  const isZip64 = bytes[ZIP_VERSION_OFFSET] >= ZIP64_VERSION;
+  return readFirstVisibleSheet(
+    isZip64 ? zipSync(unzipSync(bytes), { level: 0 }) : bytes,
+  );
 }
 
 /** Reads binary .xls content. */
