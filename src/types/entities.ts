@@ -33,6 +33,8 @@ export interface Student {
   order: number;
   /** The first date on which the student is no longer in the class. */
   withdrawalDate?: LocalDate;
+  /** The periods between a withdrawal and a return. */
+  enrollmentGaps?: Required<DateRange>[];
 }
 
 export type StudentFields = Pick<Student, 'name' | 'rollNo'>;
@@ -73,7 +75,7 @@ export interface Register {
 
 export type AppearanceSetting = 'system' | 'light' | 'dark';
 
-export type MarkingLayout = 'list' | 'grid';
+type MarkingLayout = 'list' | 'grid';
 
 export interface Settings {
   appearance: AppearanceSetting;

@@ -1,6 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import { MAX_STUDENTS_PER_CLASS } from '../../constants/limits';
-import type { Student, StudentFields } from '../../types/entities';
+import {
+  reenrollStudent,
+  withdrawStudent,
+} from '../../services/students/enrollment-service';
+import type { StudentFields } from '../../types/entities';
 import { getCurrentTimestamp, getToday } from '../../utils/date-utils';
 import { appendStudents, removeStudent, replaceStudent } from '../actions';
 import { selectRoster } from '../selectors/studentSelectors';
@@ -42,13 +46,12 @@ export function updateStudent(
   { name, rollNo, hasLeft }: StudentFields & { hasLeft: boolean },
 ): StoreThunk {
   return createCommitThunk(state => {
-    const { withdrawalDate = getToday(), ...student } = requireStudent(
-      state,
-      studentId,
-    );
-    const enrolledStudent: Student = { ...student, name, rollNo };
+    const student = { ...requireStudent(state, studentId), name, rollNo };
+    const today = getToday();
     return replaceStudent(
-      hasLeft ? { ...enrolledStudent, withdrawalDate } : enrolledStudent,
+      hasLeft
+        ? withdrawStudent(student, today)
+        : reenrollStudent(student, today),
     );
   });
 }

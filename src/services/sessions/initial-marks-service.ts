@@ -6,6 +6,7 @@ import type {
   Student,
 } from '../../types/entities';
 import { getEndOfDay } from '../../utils/date-utils';
+import { isInEnrollmentGap } from '../students/enrollment-service';
 import { hasLeftBy } from '../students/roster-service';
 import type { MarksByStudentId } from './marking-service';
 import { createMarkLookup } from './session-service';
@@ -51,7 +52,9 @@ function createNewSessionMarks(context: MarkingContext): MarksByStudentId {
   const marks = new Map<string, Mark>();
   for (const student of context.roster) {
     if (!hasLeftBy(student, context.date)) {
-      marks.set(student.id, lateJoiners.has(student) ? 'notCounted' : 'absent');
+      const isExempt =
+        lateJoiners.has(student) || isInEnrollmentGap(student, context.date);
+      marks.set(student.id, isExempt ? 'notCounted' : 'absent');
     }
   }
   return marks;

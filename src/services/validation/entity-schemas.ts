@@ -32,6 +32,9 @@ export const studentSchema = z.object({
   createdAt: timestampSchema,
   order: z.number(),
   withdrawalDate: localDateSchema.optional(),
+  enrollmentGaps: z
+    .array(z.object({ startDate: localDateSchema, endDate: localDateSchema }))
+    .optional(),
 }) satisfies z.ZodType<Student>;
 
 export const sessionDraftSchema = z.object({

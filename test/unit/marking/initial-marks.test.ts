@@ -63,6 +63,23 @@ describe('a new session', () => {
     },
   );
 
+  test.each([
+    ['2027-03-09', 'absent'],
+    ['2027-03-10', 'notCounted'],
+    ['2027-03-19', 'notCounted'],
+    ['2027-03-20', 'absent'],
+  ])(
+    'for %s treats a student with a gap from 10 to 19 March as %s',
+    (date, expectedMark) => {
+      const enrollmentGaps = [
+        { startDate: '2027-03-10', endDate: '2027-03-19' },
+      ];
+      expect(getInitialMarks(date, [{ ...ben, enrollmentGaps }]).Ben).toBe(
+        expectedMark,
+      );
+    },
+  );
+
   test('omits a student on their withdrawal date', () => {
     expect(
       getInitialMarks(TODAY, [asha, { ...ben, withdrawalDate: TODAY }]),

@@ -35,6 +35,7 @@ export class ReferenceModel {
       id,
       joinDate: this.today,
       isAddedSinceTodaysSave: true,
+      gaps: [],
       marks: new Map(),
     });
   }
@@ -44,6 +45,9 @@ export class ReferenceModel {
   }
 
   setHasLeft(student, hasLeft) {
+    if (!hasLeft && student.withdrawalDate) {
+      student.gaps.push([student.withdrawalDate, this.today]);
+    }
     student.withdrawalDate = hasLeft
       ? (student.withdrawalDate ?? this.today)
       : undefined;
@@ -56,7 +60,10 @@ export class ReferenceModel {
     }
     const isLateJoiner =
       student.joinDate > date && student.marks.size < markedDates.length;
-    return isLateJoiner ? 'notCounted' : 'absent';
+    const isInGap = student.gaps.some(
+      ([start, end]) => start <= date && date < end,
+    );
+    return isLateJoiner || isInGap ? 'notCounted' : 'absent';
   }
 
   /** Applies `gestures[index]` to each listed student, then All present if chosen. */

@@ -63,7 +63,7 @@ describe('saveSession', () => {
     });
   });
 
-  test('removes the session when nobody is counted', async () => {
+  test('removes the session when no student is counted', async () => {
     await store.dispatch(saveSession({ ...YESTERDAY_FIELDS, markedIds: [] }));
     expect(store.getState().sessions).toMatchObject([
       { classId: OTHER_CLASS_ID },

@@ -90,7 +90,15 @@ describe('withdrawal', () => {
     expect(getStudent()).toMatchObject({ ...CHEN, withdrawalDate: TODAY });
   });
 
-  test('is removed when the student rejoins', async () => {
+  test('becomes an enrollment gap when the student rejoins on a later day', async () => {
+    jest.setSystemTime(new Date('2027-04-10T10:00'));
+    await editStudent({ hasLeft: false });
+    expect(getStudent().enrollmentGaps).toEqual([
+      { startDate: TODAY, endDate: '2027-04-09' },
+    ]);
+  });
+
+  test('is removed when the student rejoins on the same day', async () => {
     await editStudent({ hasLeft: false });
     expect(getStudent()).toStrictEqual(buildStudent('Asha'));
   });
@@ -109,7 +117,7 @@ describe('deleteStudent', () => {
     ]);
   });
 
-  test('removes the sessions and drafts that count nobody else', async () => {
+  test('removes the sessions and drafts that count no other student', async () => {
     await store.dispatch(deleteStudent('Asha'));
     await store.dispatch(deleteStudent('Ben'));
     expect(store.getState()).toMatchObject({
