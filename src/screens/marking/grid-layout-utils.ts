@@ -1,4 +1,7 @@
-import type { TileLabel } from '../../services/students/tile-label-service';
+import {
+  TYPICAL_LABEL_FRACTION,
+  type TileLabel,
+} from '../../services/students/tile-label-service';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '../../themes';
 
 const MAX_COLUMN_COUNT = 8;
@@ -26,7 +29,10 @@ export function calculateColumnCount(
       ? nameOnlyWidth
       : ROLL_MARGIN_WIDTH + shortRollNumber.length * ROLL_CHARACTER_WIDTH,
   );
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, ...labelWidths) * fontScale;
+  labelWidths.sort((first, second) => first - second);
+  const typicalWidth =
+    labelWidths[Math.ceil(labels.length * TYPICAL_LABEL_FRACTION) - 1];
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH, typicalWidth) * fontScale;
   const contentWidth =
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_GUTTER;
   const columnCount = Math.floor(contentWidth / columnWidth);

@@ -1,8 +1,14 @@
 import type { Student } from '../../types/entities';
 
+/** The fraction of a class that determines the prefix and the tile width. */
+export const TYPICAL_LABEL_FRACTION = 0.85;
+
 const MIN_PREFIX_LENGTH = 2;
 const MIN_SUFFIX_LENGTH = 3;
 const INITIALS_PATTERN = /^(\p{Lu}\.)*\p{Lu}\.?$/u;
+
+// The Arabic prefixes Abd and Abu form one name with the next word.
+const WORD_PATTERN = /(?:(?:عبد|أبو|ابو) )?\S+/g;
 
 export interface TileLabel {
   /** The roll number without the common prefix of the class. */
@@ -10,31 +16,38 @@ export interface TileLabel {
   nameLines: string[];
 }
 
-/** The length of the common prefix, leaving MIN_SUFFIX_LENGTH characters of every roll number. */
-function getPrefixLength(rollNumbers: string[]): number {
-  const [firstRollNumber = ''] = rollNumbers;
-  const isCommonPrefix = (length: number): boolean =>
-    rollNumbers.every(
-      rollNo =>
-        rollNo.length >= length + MIN_SUFFIX_LENGTH &&
-        rollNo.startsWith(firstRollNumber.slice(0, length)),
-    );
-  for (
-    let length = firstRollNumber.length;
-    length >= MIN_PREFIX_LENGTH;
-    length -= 1
-  ) {
-    if (isCommonPrefix(length)) {
-      return length;
+function canRemovePrefix(rollNo: string, prefix: string): boolean {
+  return (
+    rollNo.startsWith(prefix) &&
+    rollNo.length >= prefix.length + MIN_SUFFIX_LENGTH
+  );
+}
+
+function removePrefix(rollNo: string, prefix: string): string {
+  return canRemovePrefix(rollNo, prefix) ? rollNo.slice(prefix.length) : rollNo;
+}
+
+/** The longest prefix of nearly every roll number, so a transfer student does not prevent one. */
+function findCommonPrefix(rollNumbers: string[]): string {
+  // A prefix of most roll numbers is also a prefix of their median.
+  const median =
+    [...rollNumbers].sort()[Math.floor(rollNumbers.length / 2)] ?? '';
+  for (let length = median.length; length >= MIN_PREFIX_LENGTH; length -= 1) {
+    const prefix = median.slice(0, length);
+    const matchCount = rollNumbers.filter(rollNo =>
+      canRemovePrefix(rollNo, prefix),
+    ).length;
+    if (matchCount >= rollNumbers.length * TYPICAL_LABEL_FRACTION) {
+      return prefix;
     }
   }
-  return 0;
+  return '';
 }
 
 /** "Aisha" for "Aisha Khan", "Khan, Aisha" and "K. Aisha". */
 function getFirstName(name: string): string {
-  const words = name.split(',').reverse().join(' ').split(' ').filter(Boolean);
-  return words.find(word => !INITIALS_PATTERN.test(word)) ?? name;
+  const words = name.split(',').reverse().join(' ').match(WORD_PATTERN);
+  return words?.find(word => !INITIALS_PATTERN.test(word)) ?? name;
 }
 
 function splitNameLines(name: string): string[] {
@@ -45,14 +58,14 @@ function splitNameLines(name: string): string[] {
 export function createTileLabels(
   students: readonly Student[],
 ): Map<Student['id'], TileLabel> {
-  const prefixLength = getPrefixLength(
+  const prefix = findCommonPrefix(
     students.flatMap(({ rollNo }) => rollNo || []),
   );
   return new Map(
     students.map(({ id, name, rollNo }) => [
       id,
       {
-        shortRollNumber: rollNo ? rollNo.slice(prefixLength) : null,
+        shortRollNumber: rollNo ? removePrefix(rollNo, prefix) : null,
         nameLines: rollNo ? [getFirstName(name)] : splitNameLines(name),
       },
     ]),

@@ -19,7 +19,24 @@ function shortenRollNumbers(rollNumbers) {
   return labelRollNumbers(rollNumbers).map(label => label.shortRollNumber);
 }
 
+const ROLL_NUMBERS_WITH_OUTLIER = [
+  ...Array.from({ length: 20 }, (_item, index) => `2021/CSE/0${101 + index}`),
+  '2020/CSE/0077',
+];
+
 describe('createTileLabels', () => {
+  test('shortens the other roll numbers when one has another prefix', () => {
+    expect(shortenRollNumbers(ROLL_NUMBERS_WITH_OUTLIER).slice(-2)).toEqual([
+      '120',
+      '2020/CSE/0077',
+    ]);
+  });
+
+  test('keeps a compound Arabic first name whole', () => {
+    const student = buildStudent('عبد الله أحمد', { rollNo: '1' });
+    expect(listLabels([student])[0].nameLines).toEqual(['عبد الله']);
+  });
+
   test.each([
     ['21CS041 21CS042', '041 042'],
     ['21CS001 21CS120', '001 120'],
@@ -77,6 +94,12 @@ describe('calculateColumnCount', () => {
       ).toBe(expectedCount);
     },
   );
+
+  test('is not lowered by one long roll number', () => {
+    expect(
+      calculateColumnCount(labelRollNumbers(ROLL_NUMBERS_WITH_OUTLIER), 390, 1),
+    ).toBe(5);
+  });
 
   test('is lower for roll numbers that cannot be shortened', () => {
     expect(
