@@ -21,9 +21,10 @@ export default function BrowserDatePicker({
   const [value, setValue] = useState(date);
   return (
     <DatePickerModal
-      // A typed value can be incomplete or later than `max`.
-      isDisabled={value === '' || value > maximumDate}
-      onConfirm={() => onSelect(value)}
+      // An incomplete typed value is empty.
+      date={value || date}
+      maximumDate={maximumDate}
+      onSelect={onSelect}
       onClose={onClose}
     >
       <input

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import type { StoreThunk } from '../redux';
+import { logError } from '../utils/log-utils';
 import { showSaveErrorToast } from '../utils/toast-utils';
 import { useStoreDispatch } from './useStore';
 
@@ -19,7 +20,8 @@ export function useMutation(): RunMutation {
           onSuccess?.(result);
           return true;
         },
-        () => {
+        error => {
+          logError(error);
           showSaveErrorToast();
           return false;
         },

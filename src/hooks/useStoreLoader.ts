@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { createAppStore, type AppStore } from '../redux';
 import type { KeyValueStorage } from '../types/adapters';
+import { logError } from '../utils/log-utils';
 
 type LoadState =
   | { status: 'loading' }
@@ -20,7 +21,8 @@ export function useStoreLoader(storage: KeyValueStorage): StoreLoader {
     try {
       setLoadState({ status: 'loaded', store: await createAppStore(storage) });
       return true;
-    } catch {
+    } catch (error) {
+      logError(error);
       setLoadState({ status: 'failed' });
       return false;
     }

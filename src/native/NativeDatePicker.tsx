@@ -26,7 +26,9 @@ function AndroidDatePicker({
   const handleClose = useEffectEvent(() => onClose());
   const handleSelect = useEffectEvent((value: Date) => {
     onClose();
-    onSelect(getLocalDate(value));
+    // After a time zone change, the dialog's limit can be a day late.
+    const selectedDate = getLocalDate(value);
+    onSelect(selectedDate > maximumDate ? maximumDate : selectedDate);
   });
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -59,7 +61,9 @@ function IosDatePicker({
   const [value, setValue] = useState(() => getLocalNoon(date));
   return (
     <DatePickerModal
-      onConfirm={() => onSelect(getLocalDate(value))}
+      date={getLocalDate(value)}
+      maximumDate={maximumDate}
+      onSelect={onSelect}
       onClose={onClose}
     >
       <View style={styles.container}>

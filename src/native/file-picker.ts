@@ -17,27 +17,16 @@ import { decodeFileUri, encodeFileUri } from './file-uri-utils';
 // The original name can contain characters that react-native-fs parses as a URI.
 const COPY_FILE_NAME = 'picked-file';
 
-const IOS_TYPES_BY_KIND: Record<FileKind, DocumentPickerOptions['type']> = {
-  spreadsheet: [
-    types.csv,
-    types.xls,
-    types.xlsx,
-    types.plainText,
-    'public.tab-separated-values-text',
-  ],
-  backup: [types.json],
-};
-
+// No type filter: providers mislabel files, and the content selects the parser.
 function getPickerOptions(kind: FileKind): DocumentPickerOptions {
   if (Platform.OS === 'ios') {
     // keepLocalCopy moves its source, which in open mode is the user's own file.
-    return { mode: 'import', type: IOS_TYPES_BY_KIND[kind] };
+    return { mode: 'import', type: types.allFiles };
   }
   return {
     // Google Sheets are virtual files, which only open mode lists.
     mode: 'open',
     allowVirtualFiles: kind === 'spreadsheet',
-    // Android providers mislabel files, so a type filter would hide valid ones.
     type: types.allFiles,
   };
 }
@@ -86,8 +75,10 @@ export const filePicker: FilePicker = {
     if (!results) {
       return null;
     }
-    // A provider can omit the size, so readPickedFile also measures the copy.
-    assertFileSize(results[0].size ?? 0, maxMegabytes);
+    // iOS has already made its copy, which readPickedFile measures and deletes.
+    if (Platform.OS === 'android') {
+      assertFileSize(results[0].size ?? 0, maxMegabytes);
+    }
     return copyToCache(results[0]);
   },
 

@@ -1,6 +1,7 @@
 import { DocumentDirectoryPath, mkdir } from 'react-native-fs';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 import type { KeyValueStorage } from '../types/adapters';
+import { logError } from '../utils/log-utils';
 
 // These locate every installed app's data. Changing either needs a migration.
 const STORAGE_ID = 'rolltick';
@@ -8,9 +9,9 @@ const STORAGE_DIRECTORY = `${DocumentDirectoryPath}/mmkv`;
 
 function openInstance(): MMKV {
   // iOS copies Documents to iCloud by default. Android ignores this option.
-  mkdir(STORAGE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true }).catch(() => {
-    // The next launch retries.
-  });
+  mkdir(STORAGE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true }).catch(
+    logError,
+  );
   return createMMKV({
     id: STORAGE_ID,
     path: STORAGE_DIRECTORY,

@@ -2,6 +2,7 @@ import { moveFile } from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { lightPalette } from '../themes';
 import type { PdfRenderer } from '../types/adapters';
+import { createSerialQueue } from '../utils/queue-utils';
 import { fileSystem } from './file-system';
 
 // On iOS, generatePDF never settles after a load failure.
@@ -17,7 +18,7 @@ const PAGE_OPTIONS = {
 };
 
 // The native module supports one conversion at a time.
-let lastRender: Promise<unknown> = Promise.resolve();
+const enqueueTask = createSerialQueue();
 
 /** Resolves to the path of a temporary file, which the caller deletes. */
 function generateTemporaryPdf(html: string): Promise<string> {
@@ -53,9 +54,6 @@ async function writePdf(html: string, outputPath: string): Promise<void> {
 }
 
 export const pdfRenderer: PdfRenderer = {
-  renderPdf(html, outputPath) {
-    const render = lastRender.then(() => writePdf(html, outputPath));
-    lastRender = Promise.allSettled([render]);
-    return render;
-  },
+  renderPdf: (html, outputPath) =>
+    enqueueTask(() => writePdf(html, outputPath)),
 };

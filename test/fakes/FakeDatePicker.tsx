@@ -8,10 +8,11 @@ export default function FakeDatePicker({
   onClose,
 }) {
   function selectDate(selectedDate) {
-    if (selectedDate <= maximumDate) {
-      onClose();
-      onSelect(selectedDate);
+    if (selectedDate > maximumDate) {
+      return;
     }
+    onClose();
+    onSelect(selectedDate);
   }
   return <TextInput aria-label="Date" value={date} onChangeText={selectDate} />;
 }

@@ -43,6 +43,19 @@ export const nativeModules = {
     async writeFile(path, base64) {
       nativeFiles.set(path, Buffer.from(base64, 'base64'));
     },
+    async read(path, length, position) {
+      assertExists(path);
+      return nativeFiles
+        .get(path)
+        .toString('base64', position, position + length);
+    },
+    appendFile: jest.fn(async (path, base64) => {
+      assertExists(path);
+      nativeFiles.set(
+        path,
+        Buffer.concat([nativeFiles.get(path), Buffer.from(base64, 'base64')]),
+      );
+    }),
     async moveFile(sourcePath, destinationPath) {
       assertExists(sourcePath);
       if (nativeFiles.has(destinationPath)) {

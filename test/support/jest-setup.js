@@ -17,7 +17,8 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
   default: require('../fakes/fake-system-events').fakeBackHandler,
 }));
 
-// FlashList's own Jest setup mounts only 15 rows. This viewport fits 60.
+// FlashList's published Jest setup mocks this module with a viewport of only 15
+// rows. This one fits 60.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 1200 };
   return {
@@ -30,7 +31,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// redux-persist logs every injected write failure.
+// The app and redux-persist log every injected failure.
+jest.mock('../../src/utils/log-utils');
 const logError = console.error;
 console.error = (...args) => {
   if (args[0] !== 'Error storing data') {

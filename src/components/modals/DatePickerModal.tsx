@@ -1,23 +1,18 @@
 import type { JSX, PropsWithChildren } from 'react';
+import type { DatePickerProps } from '../../types/adapters';
 import ButtonRow from '../buttons/ButtonRow';
 import PillButton from '../buttons/PillButton';
 import BaseModal from './BaseModal';
 import ModalHeader from './ModalHeader';
 
-interface DatePickerModalProps extends PropsWithChildren {
-  isDisabled?: boolean;
-  /** Called after `onClose`. */
-  onConfirm(): void;
-  onClose(): void;
-}
-
-/** Hosts a date input that has no dialog of its own. */
+/** Hosts a date input that has no dialog of its own. `date` is its current value. */
 export default function DatePickerModal({
-  isDisabled,
-  onConfirm,
+  date,
+  maximumDate,
+  onSelect,
   onClose,
   children,
-}: DatePickerModalProps): JSX.Element {
+}: PropsWithChildren<DatePickerProps>): JSX.Element {
   return (
     <BaseModal placement="bottom" onClose={onClose}>
       {closeModal => (
@@ -35,8 +30,8 @@ export default function DatePickerModal({
             />
             <PillButton
               label="Done"
-              isDisabled={isDisabled}
-              onPress={() => closeModal(onConfirm)}
+              isDisabled={date > maximumDate}
+              onPress={() => closeModal(() => onSelect(date))}
             />
           </ButtonRow>
         </>

@@ -3,7 +3,7 @@ import type { ClassGroup } from '../../types/entities';
 import { compareNaturalOrder } from '../../utils/text-utils';
 import type { RootState } from '../types';
 
-export const selectClasses = (state: RootState): ClassGroup[] => state.classes;
+const selectClasses = (state: RootState): ClassGroup[] => state.classes;
 
 export const selectSortedClasses = createSelector(selectClasses, classes =>
   [...classes].sort(

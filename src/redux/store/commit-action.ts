@@ -1,4 +1,5 @@
 import type { Store } from '@reduxjs/toolkit';
+import { createSerialQueue } from '../../utils/queue-utils';
 import { rollBackState } from '../actions';
 import type { ActionFactory, CommitAction, RootState } from '../types';
 
@@ -7,7 +8,7 @@ export function createCommitAction(
   store: Store<RootState>,
   flushWrites: () => Promise<void>,
 ): CommitAction {
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   async function runCommit(createAction: ActionFactory): Promise<void> {
     const previousState = store.getState();
@@ -23,9 +24,5 @@ export function createCommitAction(
   }
 
   // Commits run one at a time, so a rollback never reverts another mutation.
-  return createAction => {
-    const commit = queue.then(() => runCommit(createAction));
-    queue = Promise.allSettled([commit]);
-    return commit;
-  };
+  return createAction => enqueueTask(() => runCommit(createAction));
 }

@@ -122,3 +122,7 @@ test('the adaptive icon draws the path of the logo', () => {
     ),
   ).toContain(`android:pathData="${logoPath}"`);
 });
+
+test('the activity is locked to portrait', () => {
+  expect(releaseManifests).toContain('android:screenOrientation="portrait"');
+});

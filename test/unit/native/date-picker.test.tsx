@@ -48,6 +48,11 @@ describe('on Android', () => {
     expect(open.mock.lastCall[0]).toMatchObject(EXPECTED_INSTANTS);
   });
 
+  test('limits the selection to maximumDate', () => {
+    open.mock.lastCall[0].onValueChange({}, new Date('2027-03-26T12:00'));
+    expect(events).toEqual(['close', '2027-03-25']);
+  });
+
   test('does not reopen on a re-render', () => {
     screen.rerender(createPicker());
     expect(open).toHaveBeenCalledTimes(1);

@@ -42,25 +42,19 @@ describe('pickFile', () => {
     );
   });
 
-  test.each([
-    ['spreadsheet', 'public.comma-separated-values-text'],
-    ['spreadsheet', 'public.tab-separated-values-text'],
-    ['spreadsheet', 'com.microsoft.excel.xls'],
-    ['spreadsheet', 'org.openxmlformats.spreadsheetml.sheet'],
-    ['backup', 'public.json'],
-  ])('on iOS, imports a copy of a %s of type %s', async (kind, type) => {
-    await filePicker.pickFile(kind, MAX_MEGABYTES);
-    expect(pick.mock.lastCall[0]).toMatchObject({
-      mode: 'import',
-      type: expect.arrayContaining([type]),
-    });
+  test('on iOS, imports a copy', async () => {
+    await filePicker.pickFile('backup', MAX_MEGABYTES);
+    expect(pick.mock.lastCall[0].mode).toBe('import');
   });
 
-  test('on Android, does not filter by type', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    await filePicker.pickFile('backup', MAX_MEGABYTES);
-    expect(pick.mock.lastCall[0].type).toEqual([types.allFiles]);
-  });
+  test.each(['android', 'ios'])(
+    'on %s, does not filter by type',
+    async platform => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      await filePicker.pickFile('backup', MAX_MEGABYTES);
+      expect(pick.mock.lastCall[0].type).toEqual([types.allFiles]);
+    },
+  );
 
   test('converts a virtual file to a workbook', async () => {
     pick.mockResolvedValue([{ ...DOCUMENT, isVirtual: true }]);
@@ -69,7 +63,8 @@ describe('pickFile', () => {
     expect(file.convertVirtualFileToType).toBe(types.xlsx);
   });
 
-  test('rejects an oversized file without copying it', async () => {
+  test('on Android, rejects an oversized file without copying it', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     pick.mockResolvedValue([{ ...DOCUMENT, size: 2e9 }]);
     keepLocalCopy.mockClear();
     await expect(filePicker.pickFile('backup', MAX_MEGABYTES)).rejects.toThrow(

@@ -1,4 +1,5 @@
-import { nativeFiles } from '../../fakes/fake-native-modules';
+import { Platform } from 'react-native';
+import { nativeFiles, nativeModules } from '../../fakes/fake-native-modules';
 import { fileSystem } from '../../../src/native/file-system';
 
 const PATH = '/cache/file';
@@ -27,4 +28,22 @@ test('deletePath deletes an existing path', async () => {
 
 test('deletePath accepts a missing path', async () => {
   await expect(fileSystem.deletePath(PATH)).resolves.toBeUndefined();
+});
+
+describe('a 7 MB file', () => {
+  const bytes = Buffer.alloc(7_000_000, 'abcdefg');
+
+  test('is written in chunks that replace the previous content', async () => {
+    nativeFiles.set(PATH, NON_UTF8_BYTES);
+    await fileSystem.writeBase64(PATH, bytes.toString('base64'));
+    expect(nativeModules.RNFSManager.appendFile.mock.calls.length).toBe(3);
+    expect(nativeFiles.get(PATH).equals(bytes)).toBe(true);
+  });
+
+  test('is read whole on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    nativeFiles.set(PATH, bytes);
+    const base64 = await fileSystem.readBase64(PATH);
+    expect(Buffer.from(base64, 'base64').equals(bytes)).toBe(true);
+  });
 });
