@@ -23,6 +23,7 @@ export function showToast(content: ToastContent): void {
 }
 
 export function hideToast(): void {
+  latestContent = undefined;
   Toast.hide();
 }
 

@@ -134,16 +134,19 @@ describe.each(['Save', ADD_ANOTHER])('submitting with %s', label => {
   test.each([
     ['Cancel', 1],
     ['Add anyway', 2],
-  ])('%s on a duplicate leaves %i stored', async (answer, expectedCount) => {
-    const adapters = await openAddStudent(buildStudents(1));
-    await enterStudent('STUDENT 1', '1');
-    await pressButton(label);
-    expect(
-      screen.getByText(/has Student 1 with roll number 1/),
-    ).toBeOnTheScreen();
-    await pressButton(answer);
-    expect(await readStoredStudents(adapters)).toHaveLength(expectedCount);
-  });
+  ])(
+    '%s on a duplicate leaves %i stored',
+    async (buttonName, expectedCount) => {
+      const adapters = await openAddStudent(buildStudents(1));
+      await enterStudent('STUDENT 1', '1');
+      await pressButton(label);
+      expect(
+        screen.getByText(/has Student 1 with roll number 1/),
+      ).toBeOnTheScreen();
+      await pressButton(buttonName);
+      expect(await readStoredStudents(adapters)).toHaveLength(expectedCount);
+    },
+  );
 });
 
 test('the same name with another roll number is not a duplicate', async () => {
@@ -154,13 +157,22 @@ test('the same name with another roll number is not a duplicate', async () => {
 });
 
 describe('the limit of 500', () => {
-  test('the 500th student is added, and the form is removed', async () => {
+  async function addLastStudent() {
     const adapters = await openAddStudent(buildStudents(499));
     await enterStudent('Asha');
     await pressButton(ADD_ANOTHER);
+    return adapters;
+  }
+
+  test('the 500th student is stored', async () => {
+    const adapters = await addLastStudent();
+    expect(await readStoredStudents(adapters)).toHaveLength(500);
+  });
+
+  test('the form is replaced after the 500th student', async () => {
+    await addLastStudent();
     expect(screen.getByText(CLASS_FULL)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Name')).toBeNull();
-    expect(await readStoredStudents(adapters)).toHaveLength(500);
   });
 
   test('includes students who have left', async () => {

@@ -16,7 +16,7 @@ import {
   YESTERDAY,
 } from '../support/builders';
 
-function buildMarkedRegister(date = YESTERDAY) {
+function buildSingleSessionRegister(date = YESTERDAY) {
   return buildRegister({
     students: [buildStudent('Asha')],
     sessions: [buildSession(date, { present: ['Asha'] })],
@@ -30,13 +30,18 @@ async function selectMenuItem(itemName) {
 
 describe('a class card', () => {
   test.each([
-    [TODAY, '1 student · Marked today'],
-    [YESTERDAY, '1 student · Marked yesterday'],
-    ['2027-03-01', '1 student · Marked 1 Mar'],
-    ['2026-12-18', '1 student · Marked 18 Dec 2026'],
+    [TODAY, 'Marked today'],
+    [YESTERDAY, 'Marked yesterday'],
+    ['2027-03-01', 'Marked 1 Mar'],
+    ['2026-12-18', 'Marked 18 Dec 2026'],
   ])('last marked on %s reads "%s"', async (date, expectedText) => {
-    await launchApp(buildMarkedRegister(date));
+    await launchApp(buildSingleSessionRegister(date));
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('shows the student count', async () => {
+    await launchApp(buildSingleSessionRegister());
+    expect(screen.getByText(/^1 student /)).toBeOnTheScreen();
   });
 
   test('has no Mark button without students', async () => {
@@ -61,13 +66,13 @@ test('the progress text counts the active classes marked today', async () => {
     buildClass({ id: 'class-2' }),
     buildClass({ id: 'class-3', archived: true }),
   ];
-  await launchApp({ ...buildMarkedRegister(TODAY), classes });
+  await launchApp({ ...buildSingleSessionRegister(TODAY), classes });
   expect(screen.getByText('1 of 2 marked today')).toBeOnTheScreen();
 });
 
 describe('after archiving the only class', () => {
   beforeEach(async () => {
-    await launchApp(buildMarkedRegister());
+    await launchApp(buildSingleSessionRegister());
     await selectMenuItem('Archive');
   });
 
@@ -87,7 +92,7 @@ describe('deleting a class', () => {
   let adapters;
 
   beforeEach(async () => {
-    adapters = await launchApp(buildMarkedRegister());
+    adapters = await launchApp(buildSingleSessionRegister());
   });
 
   test('states what will be removed', async () => {
@@ -101,7 +106,7 @@ describe('deleting a class', () => {
     await selectMenuItem('Delete');
     await pressButton('Cancel');
     expect(await readStoredState(adapters)).toMatchObject(
-      buildMarkedRegister(),
+      buildSingleSessionRegister(),
     );
   });
 
@@ -128,6 +133,16 @@ describe('deleting a class', () => {
     adapters.storage.injectWriteFailure();
     await pressButton('Delete');
     expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
-    expect(screen.getByText('1 student · Marked yesterday')).toBeOnTheScreen();
+    expect(screen.getByText('Marked yesterday')).toBeOnTheScreen();
   });
+});
+
+test('the note identifies a class that shares its name', async () => {
+  const classes = ['A', 'B'].map(id =>
+    buildClass({ id, note: `Section ${id}` }),
+  );
+  await launchApp(buildRegister({ classes }));
+  await longPressControl('button', /^Physics 11B · Section B/);
+  await pressButton('Delete');
+  expect(screen.getByText('Delete Physics 11B · Section B?')).toBeOnTheScreen();
 });

@@ -40,6 +40,10 @@ beforeEach(async () => {
   await restartApp(adapters);
 });
 
+test('the class card names the date of the draft', () => {
+  expect(screen.getByText('Unsaved marks for yesterday')).toBeOnTheScreen();
+});
+
 test('Continue restores the marks', async () => {
   await pressButton('Continue Physics 11B');
   expect(getListedMarks()).toEqual({
@@ -101,4 +105,12 @@ test('an unchanged day stores no draft in the background', async () => {
   await pressButton('Mark attendance');
   await setAppState('background');
   expect(await readStoredDrafts()).toMatchObject([{ date: YESTERDAY }]);
+});
+
+test('Discard exits even when the draft cannot be deleted', async () => {
+  await pressButton('Continue Physics 11B');
+  await pressButton('Back');
+  adapters.storage.injectWriteFailure();
+  await pressButton('Discard');
+  expect(screen.getByText('Classes')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import {
   flushUpdates,
   launchApp,
   openClass,
+  openStudent,
   pressButton,
   readStoredState,
   restartApp,
@@ -43,7 +44,7 @@ test('40 students with 3 absent take 6 taps from launch', async () => {
   expect(screen.getByText('37/40')).toBeOnTheScreen();
 });
 
-describe('saving with nobody present', () => {
+describe('saving with no student present', () => {
   let adapters;
 
   beforeEach(async () => {
@@ -62,7 +63,7 @@ describe('saving with nobody present', () => {
   });
 });
 
-test('saving with nobody counted leaves the day unmarked', async () => {
+test('saving with no student counted leaves the day unmarked', async () => {
   const adapters = await launchMarking(register);
   await longPressStudent('Asha');
   await longPressStudent('Ben');
@@ -170,4 +171,16 @@ test('correcting a day before a student joined keeps their counts', async () => 
   await pressButton('Save');
   await openClass();
   expect(screen.getByLabelText(/^Ben, 1\/1, 100%/)).toBeOnTheScreen();
+});
+
+test("marking only the calendar's student on a new day states the absences first", async () => {
+  await launchApp(register);
+  await openClass();
+  await openStudent('Asha');
+  await pressButton(/^Saturday 20 March/);
+  await toggleStudent('Asha');
+  await pressButton('Save');
+  expect(
+    screen.getByText('1 student will be marked absent for this day.'),
+  ).toBeOnTheScreen();
 });

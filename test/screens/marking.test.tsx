@@ -93,6 +93,18 @@ describe('with one student present', () => {
     expect(getListedMarks()).toEqual(EXPECTED_MARKS);
   });
 
+  test('Undo reverts a long press', async () => {
+    await longPressStudent('Asha');
+    await pressButton('Undo');
+    expect(getListedMarks()).toEqual(EXPECTED_MARKS);
+  });
+
+  test('a later tap hides Undo', async () => {
+    await pressButton('All present');
+    await toggleStudent('Ben');
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   test('switching the layout keeps the marks', async () => {
     await pressButton('Show as grid');
     expect(getListedMarks()).toEqual(EXPECTED_MARKS);

@@ -8,12 +8,13 @@ import { useStoreSelector } from '../../hooks/useStore';
 import {
   selectClassSessions,
   selectEnrolledCount,
+  selectLatestDraft,
   selectSession,
 } from '../../redux';
 import { PRESSED_OPACITY, SPACING } from '../../themes';
 import type { ClassGroup, LocalDate } from '../../types/entities';
-import { formatRelativeDate } from '../../utils/date-utils';
 import { formatCount, joinDetails } from '../../utils/text-utils';
+import { formatMarkingStatus } from './class-card-utils';
 import ClassCardAction from './ClassCardAction';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Class options' }];
@@ -40,18 +41,17 @@ function ClassCard({
   const todaySession = useStoreSelector(state =>
     selectSession(state, { classId, date: today }),
   );
-  const details = joinDetails(
-    formatCount(studentCount, 'student'),
-    lastDate
-      ? `Marked ${formatRelativeDate(lastDate, today)}`
-      : 'Not marked yet',
+  const draftDate = useStoreSelector(
+    state => selectLatestDraft(state, classId)?.date,
   );
+  const countText = formatCount(studentCount, 'student');
+  const statusText = formatMarkingStatus(lastDate, draftDate, today);
 
   return (
     <Card accentColor={todaySession ? 'primary' : 'border'} style={styles.card}>
       <Pressable
         accessibilityRole="button"
-        accessibilityLabel={joinDetails(name, note, details)}
+        accessibilityLabel={joinDetails(name, note, countText, statusText)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onOpenMenu(classGroup)}
         onLongPress={() => onOpenMenu(classGroup)}
@@ -68,19 +68,24 @@ function ClassCard({
         ) : null}
         <View style={styles.detailsRow}>
           <ThemedIcon icon={Users} color="textSecondary" size={14} />
-          <ThemedText
-            variant="caption"
-            color="textSecondary"
-            style={styles.details}
-          >
-            {details}
-          </ThemedText>
+          <View style={styles.details}>
+            <ThemedText variant="caption" color="textSecondary">
+              {countText} ·
+            </ThemedText>
+            <ThemedText
+              variant="caption"
+              color={draftDate ? 'warningText' : 'textSecondary'}
+            >
+              {statusText}
+            </ThemedText>
+          </View>
         </View>
       </Pressable>
       <ClassCardAction
         classGroup={classGroup}
         today={today}
         todaySession={todaySession}
+        draftDate={draftDate}
         hasStudents={studentCount > 0}
       />
     </Card>
@@ -107,7 +112,12 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: SPACING.sm,
   },
-  details: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
 });
 
 export default memo(ClassCard);

@@ -4,9 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, PressableSurface, ThemedText } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { usePalette } from '../../hooks/usePalette';
-import { useStoreSelector } from '../../hooks/useStore';
-import { selectLatestDraft } from '../../redux';
 import { formatFraction } from '../../services/sessions/statistics-format-service';
 import { sumSessionCounts } from '../../services/sessions/statistics-service';
 import {
@@ -21,24 +20,27 @@ interface ClassCardActionProps {
   classGroup: ClassGroup;
   today: LocalDate;
   todaySession: Session | undefined;
+  draftDate: LocalDate | undefined;
   hasStudents: boolean;
 }
 
 /** Continue for a draft, today's count once marked, and otherwise Mark. */
 export default function ClassCardAction({
-  classGroup: { id: classId, name, archived },
+  classGroup,
   today,
   todaySession,
+  draftDate,
   hasStudents,
 }: ClassCardActionProps): JSX.Element | null {
+  const { id: classId, archived } = classGroup;
+  const classTitle = useClassTitle(classGroup);
   const navigation = useNavigation();
   const palette = usePalette();
-  const draft = useStoreSelector(state => selectLatestDraft(state, classId));
 
   function openMarking(): void {
     navigation.navigate('MarkAttendance', {
       classId,
-      date: draft?.date ?? today,
+      date: draftDate ?? today,
     });
   }
 
@@ -46,11 +48,11 @@ export default function ClassCardAction({
     return <Badge icon={Archive} label="Archived" tone="warning" />;
   }
 
-  if (todaySession && !draft) {
+  if (todaySession && !draftDate) {
     const fraction = formatFraction(sumSessionCounts([todaySession]));
     return (
       <PressableSurface
-        aria-label={`Edit today in ${name}, ${fraction} present`}
+        aria-label={`Edit today in ${classTitle}, ${fraction} present`}
         onPress={openMarking}
         style={styles.touchTarget}
       >
@@ -63,10 +65,10 @@ export default function ClassCardAction({
     return null;
   }
 
-  const label = draft ? 'Continue' : 'Mark';
+  const label = draftDate ? 'Continue' : 'Mark';
   return (
     <PressableSurface
-      aria-label={`${label} ${name}`}
+      aria-label={`${label} ${classTitle}`}
       onPress={openMarking}
       style={styles.touchTarget}
     >

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import { ConfirmModal } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useMutation } from '../../hooks/useMutation';
 import { useStoreSelector } from '../../hooks/useStore';
 import { deleteClass, selectClassSessions, selectRoster } from '../../redux';
@@ -15,9 +16,11 @@ interface DeleteClassModalProps {
 }
 
 export default function DeleteClassModal({
-  classGroup: { id, name },
+  classGroup,
   onClose,
 }: DeleteClassModalProps): JSX.Element {
+  const { id } = classGroup;
+  const classTitle = useClassTitle(classGroup);
   const navigation = useNavigation();
   const runMutation = useMutation();
   const roster = useStoreSelector(state => selectRoster(state, id));
@@ -28,7 +31,7 @@ export default function DeleteClassModal({
   function handleConfirm(): void {
     runMutation(deleteClass(id), () => {
       navigation.dispatch(StackActions.popTo('Classes'));
-      showToast({ message: `Deleted ${name}` });
+      showToast({ message: `Deleted ${classTitle}` });
     });
   }
 
@@ -36,7 +39,7 @@ export default function DeleteClassModal({
     <ConfirmModal
       isDestructive
       icon={Trash}
-      title={`Delete ${name}?`}
+      title={`Delete ${classTitle}?`}
       message={`This removes ${studentsText} and ${daysText} of attendance. It can't be undone.`}
       confirmLabel="Delete"
       onConfirm={handleConfirm}

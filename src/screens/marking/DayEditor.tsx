@@ -16,6 +16,7 @@ import {
 } from '../../services/sessions/marking-service';
 import { formatFraction } from '../../services/sessions/statistics-format-service';
 import type { ClassGroup, LocalDate } from '../../types/entities';
+import { formatRelativeDate, getToday } from '../../utils/date-utils';
 import { showToast } from '../../utils/toast-utils';
 import MarkingControls from './MarkingControls';
 import MarkingFooter from './MarkingFooter';
@@ -61,7 +62,7 @@ export default function DayEditor({
     commitAndExit(saveSession({ ...sessionKey, ...getSessionIds(marks) }), () =>
       exitWithToast(
         counts.marked > 0
-          ? `Saved · ${formatFraction(counts)} present`
+          ? `Saved ${formatRelativeDate(date, getToday())} · ${formatFraction(counts)} present`
           : 'Day left unmarked',
       ),
     );
@@ -83,7 +84,7 @@ export default function DayEditor({
     <ScreenContainer>
       <MarkingHeader
         day={day}
-        className={classGroup.name}
+        classGroup={classGroup}
         onDelete={handleDelete}
       />
       <MarkingControls
@@ -107,13 +108,17 @@ export default function DayEditor({
       ) : (
         <MarkingFooter
           day={day}
+          highlightedStudentId={highlightedStudentId}
           onMarkAll={filter.clearFilter}
           onSave={handleSave}
         />
       )}
       {discardPrompt && (
         <DiscardModal
-          onDiscard={() => discardDraft(discardPrompt.onDiscard)}
+          onDiscard={() => {
+            discardDraft();
+            discardPrompt.onDiscard();
+          }}
           onClose={discardPrompt.onClose}
         />
       )}

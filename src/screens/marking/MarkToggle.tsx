@@ -2,13 +2,10 @@ import { memo, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableSurface } from '../../components';
 import { usePalette } from '../../hooks/usePalette';
-import {
-  toggleCounted,
-  togglePresent,
-} from '../../services/sessions/marking-service';
 import { formatRollNumber } from '../../services/students/roster-service';
 import { RADII } from '../../themes';
 import type { Mark, Student } from '../../types/entities';
+import { applyLongPress, applyTap } from './mark-actions';
 import { MARK_LABELS } from './mark-labels';
 import { useMarksSelector } from './marks-store';
 import type { MarkingDay } from './useMarkingDay';
@@ -24,13 +21,13 @@ interface MarkToggleProps {
 }
 
 function MarkToggle({
-  day: { marksStore, isReadOnly },
+  day,
   student,
   isHighlighted,
   renderContent,
 }: MarkToggleProps): JSX.Element {
   const palette = usePalette();
-  const { initialMarks, getMarks, setMarks } = marksStore;
+  const { marksStore, isReadOnly } = day;
   const mark = useMarksSelector(
     marksStore,
     marks => marks.get(student.id) ?? 'notCounted',
@@ -44,7 +41,7 @@ function MarkToggle({
     mark === 'notCounted' ? 'Count this day' : "Don't count this day";
 
   function handleLongPress(): void {
-    setMarks(toggleCounted(getMarks(), student.id));
+    applyLongPress(day, student);
   }
 
   return (
@@ -58,9 +55,7 @@ function MarkToggle({
       disabled={isReadOnly}
       onAccessibilityAction={handleLongPress}
       onLongPress={handleLongPress}
-      onPress={() =>
-        setMarks(togglePresent(getMarks(), student.id, initialMarks))
-      }
+      onPress={() => applyTap(day, student)}
       style={styles.toggle}
     >
       {renderContent(student, mark)}
@@ -75,9 +70,9 @@ const styles = StyleSheet.create({
   toggle: { flexGrow: 1, padding: TOGGLE_MARGIN },
   highlight: {
     position: 'absolute',
-    inset: TOGGLE_MARGIN,
+    inset: 0,
     borderWidth: 2,
-    borderRadius: RADII.row,
+    borderRadius: RADII.row + TOGGLE_MARGIN,
   },
 });
 

@@ -4,81 +4,51 @@ import { useEffect, useState, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { ConfirmModal, PillButton, ScreenFooter } from '../../components';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import {
-  clearMarks,
-  countMarks,
-  hasChangedMarks,
-  markAllPresent,
-  type MarksByStudentId,
-} from '../../services/sessions/marking-service';
-import { formatCount } from '../../utils/text-utils';
-import { hideActionToast, showToast } from '../../utils/toast-utils';
+import { hideActionToast } from '../../utils/toast-utils';
+import { applyAllPresent, applyClear } from './mark-actions';
+import { getSaveWarning, type SaveWarning } from './save-warning-utils';
 import type { MarkingDay } from './useMarkingDay';
 
 interface MarkingFooterProps {
   day: MarkingDay;
+  highlightedStudentId: string | undefined;
   /** Called after All present or Clear. */
   onMarkAll(): void;
   onSave(): void;
 }
 
-function getNobodyPresentMessage(marks: MarksByStudentId): string {
-  const { marked } = countMarks(marks);
-  return marked > 0
-    ? `${formatCount(marked, 'student')} will be marked absent for this day.`
-    : "Nobody is counted, so this day won't be marked.";
-}
-
 export default function MarkingFooter({
-  day: { marksStore, isSaved, students },
+  day,
+  highlightedStudentId,
   onMarkAll,
   onSave,
 }: MarkingFooterProps): JSX.Element | null {
   const isCompact = useIsCompact();
-  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const [warning, setWarning] = useState<SaveWarning | null>(null);
 
   // Undo has no effect once the day is closed.
   useEffect(() => hideActionToast, []);
 
-  function replaceMarks(marks: MarksByStudentId, message: string): void {
-    const previousMarks = marksStore.getMarks();
-    onMarkAll();
-    // A repeated tap must not replace the marks that Undo restores.
-    if (hasChangedMarks(marks, previousMarks)) {
-      marksStore.setMarks(marks);
-      showToast({
-        message,
-        action: {
-          label: 'Undo',
-          onPress: () => marksStore.setMarks(previousMarks),
-        },
-      });
-    }
-  }
-
   function handleAllPresent(): void {
-    replaceMarks(
-      markAllPresent(marksStore.getMarks(), isSaved),
-      'Marked all present',
-    );
+    applyAllPresent(day);
+    onMarkAll();
   }
 
   function handleClear(): void {
-    replaceMarks(
-      clearMarks(marksStore.getMarks(), marksStore.initialMarks),
-      'Cleared all marks',
-    );
+    applyClear(day);
+    onMarkAll();
   }
 
   function handleSave(): void {
-    if (countMarks(marksStore.getMarks()).present === 0) {
-      setIsConfirmOpen(true);
+    const saveWarning = getSaveWarning(day, highlightedStudentId);
+    if (saveWarning) {
+      setWarning(saveWarning);
     } else {
       onSave();
     }
   }
 
-  if (students.length === 0) {
+  if (day.students.length === 0) {
     return null;
   }
   return (
@@ -97,14 +67,13 @@ export default function MarkingFooter({
           onPress={handleSave}
         />
       </ScreenFooter>
-      {isConfirmOpen && (
+      {warning && (
         <ConfirmModal
+          {...warning}
           icon={UserX}
-          title="Save with nobody present?"
-          message={getNobodyPresentMessage(marksStore.getMarks())}
           confirmLabel="Save anyway"
           onConfirm={onSave}
-          onClose={() => setIsConfirmOpen(false)}
+          onClose={() => setWarning(null)}
         />
       )}
     </>

@@ -3,9 +3,11 @@ import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type JSX } from 'react';
 import { ConfirmModal, ScreenHeader } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useMutation } from '../../hooks/useMutation';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectSettings, updateSettings } from '../../redux';
+import type { ClassGroup } from '../../types/entities';
 import { formatDate } from '../../utils/date-utils';
 import type { MarkingDay } from './useMarkingDay';
 
@@ -16,7 +18,7 @@ const LAYOUT_SWITCHES = {
 
 interface MarkingHeaderProps {
   day: MarkingDay;
-  className: string;
+  classGroup: ClassGroup;
   onDelete(): void;
 }
 
@@ -29,9 +31,10 @@ function getTitle({ isReadOnly, isSaved }: MarkingDay): string {
 
 export default function MarkingHeader({
   day,
-  className,
+  classGroup,
   onDelete,
 }: MarkingHeaderProps): JSX.Element {
+  const classTitle = useClassTitle(classGroup);
   const runMutation = useMutation();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const { icon, label, markingLayout } = useStoreSelector(
@@ -52,7 +55,7 @@ export default function MarkingHeader({
     <>
       <ScreenHeader
         title={getTitle(day)}
-        subtitle={className}
+        subtitle={classTitle}
         actions={
           day.isSaved && !day.isReadOnly
             ? [deleteAction, layoutAction]

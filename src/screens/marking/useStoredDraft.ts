@@ -11,27 +11,22 @@ import {
 import { getSessionIds } from '../../services/sessions/marking-service';
 import type { MarkingDay } from './useMarkingDay';
 
-/** Deletes the stored draft, if there is one, and then calls `onDiscarded`. */
-type DiscardDraft = (onDiscarded?: () => void) => void;
-
-/** Stores unsaved marks when the app leaves the foreground. */
+/**
+ * Stores unsaved marks when the app leaves the foreground. Returns a function
+ * that deletes the stored draft.
+ */
 export function useStoredDraft(
   { sessionKey, marksStore, isReadOnly }: MarkingDay,
   hasChanges: boolean,
-): DiscardDraft {
+): () => void {
   const store = useStore<RootState>();
   const runMutation = useMutation();
 
-  const discardDraft = useCallback<DiscardDraft>(
-    onDiscarded => {
-      if (selectDraft(store.getState(), sessionKey)) {
-        runMutation(deleteDraft(sessionKey), onDiscarded);
-      } else {
-        onDiscarded?.();
-      }
-    },
-    [store, runMutation, sessionKey],
-  );
+  const discardDraft = useCallback(() => {
+    if (selectDraft(store.getState(), sessionKey)) {
+      runMutation(deleteDraft(sessionKey));
+    }
+  }, [store, runMutation, sessionKey]);
 
   useEffect(() => {
     // iOS can terminate an app from the app switcher, where it is only inactive.

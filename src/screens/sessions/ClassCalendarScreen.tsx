@@ -7,6 +7,7 @@ import {
 } from '../../components';
 import { TARGET_PERCENT, WARNING_PERCENT } from '../../constants/thresholds';
 import { useCalendar } from '../../hooks/useCalendar';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useClassGroup } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../types/routes';
 import { getMonth } from '../../utils/date-utils';
@@ -24,6 +25,7 @@ export default function ClassCalendarScreen({
   route,
 }: ScreenProps<'ClassCalendar'>): JSX.Element {
   const classGroup = useClassGroup(route.params.classId);
+  const classTitle = useClassTitle(classGroup);
   const calendar = useCalendar(classGroup);
   const monthSessions = calendar.context.sessions.filter(
     ({ date }) => getMonth(date) === calendar.month,
@@ -31,7 +33,7 @@ export default function ClassCalendarScreen({
 
   return (
     <ScreenContainer>
-      <ScreenHeader title="Calendar" subtitle={classGroup.name} />
+      <ScreenHeader title="Calendar" subtitle={classTitle} />
       <ScreenScrollView>
         {classGroup.archived && <ArchivedBanner classGroup={classGroup} />}
         <MonthGrid

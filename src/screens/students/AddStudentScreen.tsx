@@ -11,6 +11,7 @@ import {
   StatusMessage,
 } from '../../components';
 import { MAX_STUDENTS_PER_CLASS } from '../../constants/limits';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useMutation } from '../../hooks/useMutation';
 import { useClassGroup } from '../../hooks/useRecord';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -33,6 +34,7 @@ export default function AddStudentScreen({
 }: ScreenProps<'AddStudent'>): JSX.Element {
   const { classId } = route.params;
   const classGroup = useClassGroup(classId);
+  const classTitle = useClassTitle(classGroup);
   const studentCount = useStoreSelector(state =>
     selectEnrolledCount(state, classId),
   );
@@ -45,7 +47,7 @@ export default function AddStudentScreen({
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const nameInput = useRef<TextInput>(null);
   const isEverythingSaved = addedMessage !== null && !form.hasChanges;
-  // The roster includes a pending write, and the form must outlast its failure.
+  // The roster includes a pending write, and the form must stay mounted if it fails.
   const isFull = isAtLimit && !form.hasChanges;
 
   function saveAndContinue(fields: StudentFields): Promise<boolean> {
@@ -86,7 +88,7 @@ export default function AddStudentScreen({
 
   return (
     <ScreenContainer>
-      <ScreenHeader title="Add student" subtitle={classGroup.name} />
+      <ScreenHeader title="Add student" subtitle={classTitle} />
       <ScreenScrollView gap={SPACING.lg}>
         {!isFull && (
           <StudentInputs

@@ -10,6 +10,7 @@ import {
   SwitchRow,
   TextButton,
 } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
 import { deleteStudent, updateStudent } from '../../redux';
 import { isEnrolled } from '../../services/students/roster-service';
@@ -32,6 +33,7 @@ export default function EditStudentScreen({
   const { student, classGroup, counts } = useStudentDetails(
     route.params.studentId,
   );
+  const classTitle = useClassTitle(classGroup);
   const { form, duplicatePrompt, submitForm } = useStudentForm(
     student.classId,
     student,
@@ -58,7 +60,7 @@ export default function EditStudentScreen({
 
   return (
     <ScreenContainer>
-      <ScreenHeader title="Edit student" subtitle={classGroup.name} />
+      <ScreenHeader title="Edit student" subtitle={classTitle} />
       <ScreenScrollView gap={SPACING.lg}>
         <StudentInputs form={form} onSubmit={handleSave} />
         <Card>

@@ -6,6 +6,7 @@ import {
   ScreenScrollView,
   StatisticsCard,
 } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { formatRollNumber } from '../../services/students/roster-service';
 import type { ScreenProps } from '../../types/routes';
 import { joinDetails } from '../../utils/text-utils';
@@ -21,15 +22,13 @@ export default function StudentDetailScreen({
 }: ScreenProps<'StudentDetail'>): JSX.Element {
   const { studentId } = route.params;
   const { student, classGroup, counts } = useStudentDetails(studentId);
+  const classTitle = useClassTitle(classGroup);
 
   return (
     <ScreenContainer>
       <ScreenHeader
         title={student.name}
-        subtitle={joinDetails(
-          classGroup.name,
-          formatRollNumber(student.rollNo),
-        )}
+        subtitle={joinDetails(classTitle, formatRollNumber(student.rollNo))}
         actions={[
           {
             icon: Pencil,

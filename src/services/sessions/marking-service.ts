@@ -8,12 +8,6 @@ import type {
 /** One entry for each student that the marking screen lists. */
 export type MarksByStudentId = ReadonlyMap<Student['id'], Mark>;
 
-// A student who started as not counted returns to it, so that a reverted tap
-// or Clear adds no absence.
-function getClearedMark(initialMark: Mark | undefined): Mark {
-  return initialMark === 'notCounted' ? 'notCounted' : 'absent';
-}
-
 function mapMarks(
   marks: MarksByStudentId,
   getMark: (mark: Mark, studentId: string) => Mark,
@@ -29,11 +23,9 @@ function mapMarks(
 export function togglePresent(
   marks: MarksByStudentId,
   studentId: string,
-  initialMarks: MarksByStudentId,
 ): MarksByStudentId {
   const isPresent = marks.get(studentId) === 'present';
-  const clearedMark = getClearedMark(initialMarks.get(studentId));
-  return new Map(marks).set(studentId, isPresent ? clearedMark : 'present');
+  return new Map(marks).set(studentId, isPresent ? 'absent' : 'present');
 }
 
 export function toggleCounted(
@@ -53,13 +45,19 @@ export function markAllPresent(
   );
 }
 
+/** A student who started as not counted returns to it, so Clear adds no absence. */
 export function clearMarks(
   marks: MarksByStudentId,
   initialMarks: MarksByStudentId,
 ): MarksByStudentId {
-  return mapMarks(marks, (mark, studentId) =>
-    mark === 'present' ? getClearedMark(initialMarks.get(studentId)) : mark,
-  );
+  return mapMarks(marks, (mark, studentId) => {
+    if (mark !== 'present') {
+      return mark;
+    }
+    return initialMarks.get(studentId) === 'notCounted'
+      ? 'notCounted'
+      : 'absent';
+  });
 }
 
 export function getSessionIds(

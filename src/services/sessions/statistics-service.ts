@@ -18,7 +18,7 @@ export function countAttendanceByStudent(
   range: DateRange = {},
 ): CountsByStudentId {
   const countsByStudentId = new Map<string, AttendanceCounts>();
-  const addCounts = (studentId: string): AttendanceCounts => {
+  const createEntry = (studentId: string): AttendanceCounts => {
     const counts = { ...ZERO_COUNTS };
     countsByStudentId.set(studentId, counts);
     return counts;
@@ -31,11 +31,11 @@ export function countAttendanceByStudent(
   );
   for (const [markedIds, group] of sessionsByMarkedIds) {
     for (const id of markedIds) {
-      (countsByStudentId.get(id) ?? addCounts(id)).marked += group.length;
+      (countsByStudentId.get(id) ?? createEntry(id)).marked += group.length;
     }
     for (const { presentIds } of group) {
       for (const id of presentIds) {
-        (countsByStudentId.get(id) ?? addCounts(id)).present += 1;
+        (countsByStudentId.get(id) ?? createEntry(id)).present += 1;
       }
     }
   }

@@ -16,18 +16,14 @@ const MIXED_MARKS = new Map([
 const buildMarks = mark => new Map([['Asha', mark]]);
 
 test.each([
-  ['absent', 'absent', 'present'],
-  ['present', 'present', 'absent'],
-  ['notCounted', 'notCounted', 'present'],
-  ['present', 'notCounted', 'notCounted'],
-])(
-  'togglePresent changes %s (initially %s) to %s',
-  (mark, initialMark, expectedMark) => {
-    expect(
-      togglePresent(buildMarks(mark), 'Asha', buildMarks(initialMark)),
-    ).toEqual(buildMarks(expectedMark));
-  },
-);
+  ['absent', 'present'],
+  ['present', 'absent'],
+  ['notCounted', 'present'],
+])('togglePresent changes %s to %s', (mark, expectedMark) => {
+  expect(togglePresent(buildMarks(mark), 'Asha')).toEqual(
+    buildMarks(expectedMark),
+  );
+});
 
 test.each([
   ['present', 'notCounted'],

@@ -1,0 +1,56 @@
+import {
+  clearMarks,
+  hasChangedMarks,
+  markAllPresent,
+  toggleCounted,
+  togglePresent,
+  type MarksByStudentId,
+} from '../../services/sessions/marking-service';
+import type { Student } from '../../types/entities';
+import { hideActionToast, showToast } from '../../utils/toast-utils';
+import type { MarksStore } from './marks-store';
+import type { MarkingDay } from './useMarkingDay';
+
+function setMarksWithUndo(
+  marksStore: MarksStore,
+  marks: MarksByStudentId,
+  message: string,
+): void {
+  const previousMarks = marksStore.getMarks();
+  // A repeated tap must not replace the marks that Undo restores.
+  if (hasChangedMarks(marks, previousMarks)) {
+    marksStore.setMarks(marks);
+    showToast({
+      message,
+      action: {
+        label: 'Undo',
+        onPress: () => marksStore.setMarks(previousMarks),
+      },
+    });
+  }
+}
+
+export function applyTap({ marksStore }: MarkingDay, student: Student): void {
+  // An earlier Undo would also revert this tap.
+  hideActionToast();
+  marksStore.setMarks(togglePresent(marksStore.getMarks(), student.id));
+}
+
+export function applyLongPress(
+  { marksStore }: MarkingDay,
+  student: Student,
+): void {
+  const marks = toggleCounted(marksStore.getMarks(), student.id);
+  const status = marks.get(student.id) === 'absent' ? 'absent' : 'not counted';
+  setMarksWithUndo(marksStore, marks, `${student.name} is ${status}`);
+}
+
+export function applyAllPresent({ marksStore, isSaved }: MarkingDay): void {
+  const marks = markAllPresent(marksStore.getMarks(), isSaved);
+  setMarksWithUndo(marksStore, marks, 'Marked all present');
+}
+
+export function applyClear({ marksStore }: MarkingDay): void {
+  const marks = clearMarks(marksStore.getMarks(), marksStore.initialMarks);
+  setMarksWithUndo(marksStore, marks, 'Cleared all marks');
+}
