@@ -6,6 +6,7 @@ import { createBrowserAdapters } from './adapters/browser-adapters';
 import { browserStorage } from './adapters/browser-storage';
 import { createMemoryStorage } from './adapters/memory-storage';
 import { createRegisterByName } from './data/registers';
+import { suppressRetargetedClicks } from './retargeted-clicks';
 import './preview.css';
 
 /** `?sample` and `?sample=NAME` use in-memory storage, so localStorage is untouched. */
@@ -28,4 +29,5 @@ async function renderPreview(): Promise<void> {
   );
 }
 
+suppressRetargetedClicks();
 renderPreview();

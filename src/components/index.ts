@@ -1,8 +1,6 @@
-export { default as Avatar } from './badges/Avatar';
 export { default as Badge } from './badges/Badge';
 export { default as PercentBadge } from './badges/PercentBadge';
 export { default as BackButton } from './buttons/BackButton';
-export { default as ButtonRow } from './buttons/ButtonRow';
 export { default as Chip } from './buttons/Chip';
 export { default as ChipGroup } from './buttons/ChipGroup';
 export { default as IconButton } from './buttons/IconButton';

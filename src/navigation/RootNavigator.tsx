@@ -2,9 +2,10 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type JSX } from 'react';
+import { useMemo, type JSX, type PropsWithChildren } from 'react';
 import { usePalette } from '../hooks/usePalette';
 import {
   AboutScreen,
@@ -24,8 +25,23 @@ import {
 } from '../screens';
 import { darkPalette } from '../themes';
 import type { RouteParams } from '../types/routes';
+import TouchBlocker from './TouchBlocker';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+interface StackLayoutProps extends PropsWithChildren {
+  state: NavigationState;
+}
+
+// The key remounts the blocker whenever another screen becomes the top one.
+function renderStackLayout({ state, children }: StackLayoutProps): JSX.Element {
+  return (
+    <>
+      {children}
+      <TouchBlocker key={state.routes[state.index].key} />
+    </>
+  );
+}
 
 export default function RootNavigator(): JSX.Element {
   const palette = usePalette();
@@ -37,7 +53,10 @@ export default function RootNavigator(): JSX.Element {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={renderStackLayout}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Classes" component={ClassesScreen} />
         <Stack.Screen name="ClassForm" component={ClassFormScreen} />
         <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />

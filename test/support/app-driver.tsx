@@ -4,14 +4,14 @@ import { createAppStore, overwriteStorage } from '../../src/redux';
 import { createFakeAdapters } from '../fakes/fake-adapters';
 import { fakeAppState, fakeBackHandler } from '../fakes/fake-system-events';
 
-const FLUSH_STEP_MS = 25;
-const FLUSH_STEP_COUNT = 4;
+const FLUSH_STEP_MS = 50;
+const FLUSH_STEP_COUNT = 7;
 
 export function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** Runs pending promises, animation frames and the renders that they cause. */
+/** Runs pending promises, animation frames, modal dismissals and the renders that they cause. */
 export async function flushUpdates() {
   for (let step = 0; step < FLUSH_STEP_COUNT; step += 1) {
     await advanceTime(FLUSH_STEP_MS);

@@ -4,7 +4,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { RADII, SPACING, type ColorName } from '../../themes';
 
 interface CardProps extends ViewProps {
-  /** Draws a status bar on the leading edge. */
+  /** Draws an accent bar on the leading edge. */
   accentColor?: ColorName;
 }
 

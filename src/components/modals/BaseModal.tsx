@@ -1,5 +1,12 @@
-import { useEffect, useRef, useState, type JSX, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type JSX,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../themes';
 import ModalPanel, { type ModalPlacement } from './ModalPanel';
 
 /** Dismisses the modal, then calls `onClose`, then `nextAction`. */
@@ -21,29 +28,38 @@ export default function BaseModal({
   onClose,
   children,
 }: BaseModalProps): JSX.Element {
+  const [closeRequest, setCloseRequest] = useState<{ nextAction?(): void }>();
   const [isVisible, setIsVisible] = useState(true);
-  const dismissal = useRef<{ nextAction?: () => void }>(null);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
+  function closeModal(nextAction?: () => void): void {
+    setCloseRequest(firstRequest => firstRequest ?? { nextAction });
+  }
 
   function handleDismiss(): void {
     onClose();
-    dismissal.current?.nextAction?.();
+    closeRequest?.nextAction?.();
   }
 
-  function closeModal(nextAction?: () => void): void {
-    if (dismissal.current) {
-      return;
-    }
-    dismissal.current = { nextAction };
+  const hideModal = useEffectEvent(() => {
     setIsVisible(false);
     // Android has no onDismiss event, and no such restriction.
     if (Platform.OS === 'android') {
       handleDismiss();
     }
-  }
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  // The modal fades out first, and so also absorbs the second tap of a double tap.
+  useEffect(() => {
+    if (!closeRequest) {
+      return;
+    }
+    const timeoutId = setTimeout(() => hideModal(), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [closeRequest]);
 
   return (
     <Modal
@@ -55,7 +71,11 @@ export default function BaseModal({
       onRequestClose={() => closeModal()}
       onDismiss={handleDismiss}
     >
-      <ModalPanel placement={placement} onBackdropPress={() => closeModal()}>
+      <ModalPanel
+        placement={placement}
+        isClosing={closeRequest !== undefined}
+        onBackdropPress={() => closeModal()}
+      >
         {children(closeModal)}
       </ModalPanel>
     </Modal>

@@ -7,6 +7,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { RADII, SPACING } from '../../themes';
 
 const FADE_IN_KEYFRAMES = { from: { opacity: 0 } };
+const FADE_OUT_KEYFRAMES = { to: { opacity: 0 } };
 const SLIDE_IN_KEYFRAMES = {
   from: { transform: [{ translateY: SPACING.lg }] },
 };
@@ -15,17 +16,25 @@ export type ModalPlacement = 'center' | 'bottom';
 
 interface ModalPanelProps extends PropsWithChildren {
   placement: ModalPlacement;
+  isClosing: boolean;
   onBackdropPress(): void;
 }
 
 export default function ModalPanel({
   placement,
+  isClosing,
   onBackdropPress,
   children,
 }: ModalPanelProps): JSX.Element {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const animationDuration = useAnimationDuration();
+  const fadeStyle = {
+    animationName: isClosing ? FADE_OUT_KEYFRAMES : FADE_IN_KEYFRAMES,
+    animationFillMode: 'forwards',
+    animationDuration,
+  } as const;
+
   return (
     <Animated.View
       onAccessibilityEscape={onBackdropPress}
@@ -36,9 +45,8 @@ export default function ModalPanel({
           backgroundColor: palette.backdrop,
           paddingTop: insets.top + SPACING.md,
           paddingBottom: insets.bottom + SPACING.md,
-          animationName: FADE_IN_KEYFRAMES,
-          animationDuration,
         },
+        fadeStyle,
       ]}
     >
       <Pressable
