@@ -51,7 +51,11 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   if (!hermesc) {
     throw new Error(`hermesc has no binary for platform=${process.platform}`);
   }
-  runCommand(require.resolve(`hermes-compiler/hermesc/${hermesc}`), [
+  // Uses the compiler version that React Native depends on.
+  const compilerPath = require.resolve(`hermes-compiler/hermesc/${hermesc}`, {
+    paths: [require.resolve('react-native')],
+  });
+  runCommand(compilerPath, [
     '-emit-binary',
     '-O',
     '-w',
