@@ -9,8 +9,8 @@ interface StudentMatches {
   spansByStudentId: ReadonlyMap<string, readonly MatchSpan[]>;
 }
 
-/** The result of useStudentSearch, with the spans to highlight. */
-export function useStudentMatches(
+/** The students that match `query`, best first. A blank query matches all of them. */
+export function useStudentSearch(
   students: Student[],
   query: string,
 ): StudentMatches {
@@ -29,12 +29,4 @@ export function useStudentMatches(
       ),
     };
   }, [searchStudents, students, query]);
-}
-
-/** The students that match `query`, best first. A blank query returns `students`. */
-export function useStudentSearch(
-  students: Student[],
-  query: string,
-): Student[] {
-  return useStudentMatches(students, query).matchedStudents;
 }

@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { BELOW_TARGET_LABEL, TARGET_PERCENT } from '../../constants/thresholds';
 import { useStoreSelector } from '../../hooks/useStore';
-import { useStudentMatches } from '../../hooks/useStudentSearch';
+import { useStudentSearch } from '../../hooks/useStudentSearch';
 import { selectCountsByStudentId, selectRoster } from '../../redux';
 import { isBlankQuery } from '../../services/search/search-service';
 import {
@@ -49,10 +49,7 @@ export default function RosterList({
   // A search covers the whole class, and hides the overview and the filter so
   // that its results are above the keyboard.
   const isSearching = !isBlankQuery(query);
-  const { matchedStudents, spansByStudentId } = useStudentMatches(
-    roster,
-    query,
-  );
+  const { matchedStudents, spansByStudentId } = useStudentSearch(roster, query);
   const enrolledStudents = roster.filter(isEnrolled);
   const withdrawnStudents = roster.filter(student => !isEnrolled(student));
   const belowTargetStudents = enrolledStudents.filter(student =>
@@ -107,6 +104,9 @@ export default function RosterList({
   return (
     <ScreenList
       data={isSearching ? matchedStudents : filteredStudents}
+      scrollResetKey={query}
+      // The search field is in this list, so scrolling must not blur it.
+      keyboardDismissMode="none"
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <>

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type JSX, type ReactNode } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScreenList, ThemedText } from '../../components';
 import { SCREEN_GUTTER, SPACING } from '../../themes';
@@ -28,23 +27,13 @@ export default function StudentCollection({
   columnCount,
   renderContent,
 }: StudentCollectionProps): JSX.Element {
-  const list = useRef<FlashListRef<Student>>(null);
-  const previousStudents = useRef(students);
   const highlightedIndex = students.findIndex(
     ({ id }) => id === highlightedStudentId,
   );
 
-  // The best match of a new filter is the first item.
-  useEffect(() => {
-    if (students !== previousStudents.current) {
-      previousStudents.current = students;
-      list.current?.scrollToTop();
-    }
-  }, [students]);
-
   return (
     <ScreenList
-      ref={list}
+      scrollResetKey={students}
       data={students}
       numColumns={columnCount}
       initialScrollIndex={highlightedIndex > 0 ? highlightedIndex : undefined}

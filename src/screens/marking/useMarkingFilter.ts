@@ -23,13 +23,13 @@ export function useMarkingFilter({
   const [marksSnapshot, setMarksSnapshot] = useState<MarksByStudentId | null>(
     null,
   );
-  const matches = useStudentSearch(students, query);
+  const { matchedStudents } = useStudentSearch(students, query);
   const visibleStudents = useMemo(
     () =>
       marksSnapshot
-        ? matches.filter(({ id }) => marksSnapshot.get(id) === 'absent')
-        : matches,
-    [matches, marksSnapshot],
+        ? matchedStudents.filter(({ id }) => marksSnapshot.get(id) === 'absent')
+        : matchedStudents,
+    [matchedStudents, marksSnapshot],
   );
 
   return {

@@ -1,5 +1,5 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type JSX } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider, ScreenList, SectionLabel } from '../../components';
 import {
@@ -47,14 +47,9 @@ export default function SearchResultList({
   query,
   header,
 }: SearchResultListProps): JSX.Element {
-  const listRef = useRef<FlashListRef<ResultRow>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   return (
     <ScreenList
-      ref={listRef}
+      scrollResetKey={query}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={row => row.type}
