@@ -14,6 +14,7 @@ import RootNavigator from './src/navigation/RootNavigator';
 import { RecoveryScreen } from './src/screens';
 import { deleteOutputFiles } from './src/services/files/output-file-service';
 import type { DeviceAdapters } from './src/types/adapters';
+import { logError } from './src/utils/log-utils';
 
 interface AppProps {
   adapters: DeviceAdapters;
@@ -32,9 +33,7 @@ export default function App({ adapters }: AppProps): JSX.Element {
   }, [adapters, isLoading]);
 
   useEffect(() => {
-    deleteOutputFiles(adapters.fileSystem).catch(() => {
-      // The next launch retries.
-    });
+    deleteOutputFiles(adapters.fileSystem).catch(logError);
   }, [adapters]);
 
   return (

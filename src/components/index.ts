@@ -18,6 +18,7 @@ export { default as ScreenFooter } from './containers/ScreenFooter';
 export { default as ScreenList } from './containers/ScreenList';
 export { default as ScreenScrollView } from './containers/ScreenScrollView';
 export { default as StatisticsCard } from './containers/StatisticsCard';
+export { default as TouchBlocker } from './containers/TouchBlocker';
 export { default as ScreenHeader } from './headers/ScreenHeader';
 export { default as IconCircle } from './icons/IconCircle';
 export { default as MarkIndicator } from './icons/MarkIndicator';

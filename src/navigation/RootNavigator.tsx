@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type JSX, type PropsWithChildren } from 'react';
+import { TouchBlocker } from '../components';
 import { usePalette } from '../hooks/usePalette';
 import {
   AboutScreen,
@@ -25,7 +26,6 @@ import {
 } from '../screens';
 import { darkPalette } from '../themes';
 import type { RouteParams } from '../types/routes';
-import TouchBlocker from './TouchBlocker';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -15,5 +15,5 @@ export const DISABLED_OPACITY = 0.35;
 /** The font scale limit for text that can neither wrap nor scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 
-/** How long touches are ignored after a screen opens or a modal starts to close. */
+/** How long touches are ignored when a screen or modal opens or closes. */
 export const DOUBLE_TAP_TIMEOUT_MS = 200;

@@ -34,11 +34,13 @@ export function formatCount(
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export const DETAIL_SEPARATOR = ' · ';
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(
   ...parts: Array<string | null | undefined | false>
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** The first letter or digit of the first and last words of `name`. */

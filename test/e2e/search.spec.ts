@@ -9,13 +9,16 @@ import { test } from '../../dev/browser/preview-test';
 
 const SEARCH_FIELD = 'Class, name or roll no.';
 
-test('typing starts at once, one tap opens a result, and back keeps the query', async ({
-  page,
-}) => {
+test('the field has the focus when Search opens', async ({ page }) => {
   await page.goto('/?sample');
   await pressButton(page, 'Search classes and students');
   await expect(getControl(page, 'textbox', SEARCH_FIELD)).toBeFocused();
-  await page.keyboard.type('muller jsoe');
+});
+
+test('going back from a result keeps the query', async ({ page }) => {
+  await page.goto('/?sample');
+  await pressButton(page, 'Search classes and students');
+  await enterText(page, SEARCH_FIELD, 'muller jsoe');
   await pressButton(page, /^José Müller, Chemistry 12A/);
   await expect(getControl(page, 'button', 'Edit student')).toBeVisible();
   await pressButton(page, 'Back');

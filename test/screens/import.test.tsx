@@ -132,7 +132,7 @@ describe('adding', () => {
     expect(await readStoredNames(adapters)).toEqual(['Ana', 'Ben']);
   });
 
-  test('the same file again adds nobody', async () => {
+  test('the same file again adds no student', async () => {
     const { filePicker } = await previewFile(CLASS_LIST);
     await pressButton('Add 2 students');
     await pressButton('Import');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../fakes/fake-adapters';
 import { createFakeStorage } from '../fakes/fake-storage';
 import storedKeys from '../fixtures/version-1/stored-keys.json';
@@ -9,6 +9,7 @@ import {
   pressControl,
   readStoredState,
   restartApp,
+  startModalAction,
 } from '../support/app-driver';
 import { buildBackup, buildMarkedRegister } from '../support/backup-builders';
 import { buildClass, buildRegister } from '../support/builders';
@@ -50,11 +51,16 @@ describe('from Settings', () => {
     expectText('2 classes · 3 students · 4 days');
   });
 
-  test('Replace is busy, then returns to Classes with the backup stored', async () => {
+  test('Replace shows a busy state', async () => {
     await pickBackup('Restore data');
-    fireEvent.press(screen.getByRole('button', { name: 'Replace' }));
+    startModalAction('Replace');
     expectText('Restoring…');
     await flushUpdates();
+  });
+
+  test('Replace returns to Classes with the backup stored', async () => {
+    await pickBackup('Restore data');
+    await pressButton('Replace');
     await expectRestoredBackup();
   });
 
@@ -131,7 +137,7 @@ describe('from the empty home screen', () => {
     await expectRestoredBackup();
   });
 
-  test('a failed write is reported, and a second attempt succeeds', async () => {
+  test('a second attempt after a failed write succeeds', async () => {
     await pickBackup('Restore from a backup');
     adapters.storage.injectWriteFailure(2);
     await pressButton('Replace');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import { version } from '../../package.json';
 import {
@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
+  startModalAction,
 } from '../support/app-driver';
 import { buildMarkedRegister } from '../support/backup-builders';
 import { buildRegister } from '../support/builders';
@@ -74,7 +75,7 @@ describe('backup', () => {
   test('the row is busy, and restore disabled, before the file is built', async () => {
     const { fileSystem } = await openSettings();
     await pressButton('Back up data');
-    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+    startModalAction('Share');
     expect(screen.getByRole('button', { name: 'Back up data' })).toBeBusy();
     expect(screen.getByRole('button', { name: 'Restore data' })).toBeDisabled();
     expect(fileSystem.files.size).toBe(0);
@@ -126,7 +127,7 @@ describe('About', () => {
     expect(screen.getByText('Uninstalling erases your data')).toBeOnTheScreen();
   });
 
-  test('a licence row expands to its text and collapses again', async () => {
+  test('a licence row toggles its text', async () => {
     await pressButton('Open-source licences');
     await pressButton('Noto Sans, OFL-1.1');
     expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();

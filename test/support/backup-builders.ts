@@ -15,7 +15,9 @@ export function buildMarkedRegister() {
     ],
     students: [
       buildStudent('Asha'),
-      buildStudent('Ben'),
+      buildStudent('Ben', {
+        enrollmentGaps: [{ startDate: '2027-02-01', endDate: '2027-02-28' }],
+      }),
       buildStudent('Chen', {
         classId: 'class-2',
         withdrawalDate: '2027-03-02',

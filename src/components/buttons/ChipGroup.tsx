@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '../../themes';
 import Chip from './Chip';
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
 }

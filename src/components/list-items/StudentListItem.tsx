@@ -8,6 +8,7 @@ import {
 import {
   formatRollNumber,
   isEnrolled,
+  ROLL_NUMBER_PREFIX,
 } from '../../services/students/roster-service';
 import { SPACING } from '../../themes';
 import type {
@@ -69,7 +70,7 @@ function StudentListItem({
           spans={spans}
           details={[
             { text: classGroup?.name, fieldName: 'className' },
-            { text: rollNo, fieldName: 'rollNo', prefix: 'Roll ' },
+            { text: rollNo, fieldName: 'rollNo', prefix: ROLL_NUMBER_PREFIX },
             { text: classGroup ? null : fraction },
           ]}
         />

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../themes';
+import TouchBlocker from '../containers/TouchBlocker';
 import ModalPanel, { type ModalPlacement } from './ModalPanel';
 
 /** Dismisses the modal, then calls `onClose`, then `nextAction`. */
@@ -78,6 +79,7 @@ export default function BaseModal({
       >
         {children(closeModal)}
       </ModalPanel>
+      <TouchBlocker />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import { Fragment, type JSX } from 'react';
 import type { FieldName, MatchSpan } from '../../services/search/types';
+import { DETAIL_SEPARATOR } from '../../utils/text-utils';
 import HighlightedText from './HighlightedText';
 import ThemedText from './ThemedText';
 
@@ -38,7 +39,7 @@ export default function DetailsText({
       {visibleDetails.map(({ text, prefix, fieldName }, index) => (
         <Fragment key={index}>
           {directionMark}
-          {index > 0 && ' · '}
+          {index > 0 && DETAIL_SEPARATOR}
           {prefix}
           {fieldName ? (
             <HighlightedText text={text} fieldName={fieldName} spans={spans} />

@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectSession } from '../../redux';
-import { SCREEN_GUTTER } from '../../themes';
+import { SCREEN_GUTTER, SPACING } from '../../themes';
 import type { ClassGroup, LocalDate } from '../../types/entities';
 import ClassCard from './ClassCard';
 import ClassMenu from './ClassMenu';
@@ -120,5 +120,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: 6,
   },
-  progress: { flex: 1, minWidth: 100 },
+  progress: { flex: 1, paddingLeft: SPACING.sm, minWidth: 100 },
 });

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import { BaseModal, ModalHeader, PillButton } from '../../components';
 import type { ColumnOption } from '../../services/import/column-option-service';
+import { joinDetails } from '../../utils/text-utils';
 import ColumnOptionItem from './ColumnOptionItem';
 
 export interface ColumnChoiceProps {
@@ -55,7 +56,7 @@ export default function ColumnChooserModal({
                 key={option.column}
                 role={isMultiple ? 'checkbox' : 'radio'}
                 label={option.label}
-                description={option.sampleValues.join(' · ') || 'Empty'}
+                description={joinDetails(...option.sampleValues) || 'Empty'}
                 isSelected={selectedColumns.includes(option.column)}
                 ordinal={
                   selectedColumns.length > 1

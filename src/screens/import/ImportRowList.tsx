@@ -1,3 +1,4 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,8 @@ import {
   Banner,
   ChipGroup,
   Divider,
+  EmptyState,
+  IconCircle,
   ScreenList,
   ThemedText,
 } from '../../components';
@@ -84,13 +87,11 @@ export default function ImportRowList({
         </View>
       }
       ListEmptyComponent={
-        <ThemedText
-          color="textSecondary"
-          align="center"
-          style={styles.emptyMessage}
-        >
-          No rows to show.
-        </ThemedText>
+        <EmptyState
+          illustration={<IconCircle icon={ListFilter} size={64} />}
+          title="No rows of this kind"
+          message="Tap All to see every row in the file."
+        />
       }
     />
   );
@@ -98,5 +99,4 @@ export default function ImportRowList({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  emptyMessage: { paddingVertical: SPACING.xl },
 });

@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { ScreenContainer, ScreenHeader } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useClassGroup } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../types/routes';
 import FilePrompt from './FilePrompt';
@@ -11,11 +12,12 @@ export default function ImportStudentsScreen({
 }: ScreenProps<'ImportStudents'>): JSX.Element {
   const { classId } = route.params;
   const classGroup = useClassGroup(classId);
+  const classTitle = useClassTitle(classGroup);
   const { fileState, chooseFile } = useImportFile();
 
   return (
     <ScreenContainer>
-      <ScreenHeader title="Import students" subtitle={classGroup.name} />
+      <ScreenHeader title="Import students" subtitle={classTitle} />
       {fileState.status === 'loaded' ? (
         <ImportPreview
           key={fileState.fileId}

@@ -10,6 +10,7 @@ import {
   type ClassList,
 } from '../../services/import/import-service';
 import { waitForPaint } from '../../utils/frame-utils';
+import { logError } from '../../utils/log-utils';
 
 export type PromptState =
   | { status: 'idle' }
@@ -59,6 +60,7 @@ export function useImportFile(): ImportFile {
         classList,
       });
     } catch (error) {
+      logError(error);
       setFileState({
         status: 'failed',
         fileName,

@@ -5,6 +5,7 @@ import {
   ScreenHeader,
   ScreenScrollView,
 } from '../../components';
+import { useClassTitle } from '../../hooks/useClassTitle';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useClassGroup } from '../../hooks/useRecord';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -35,6 +36,7 @@ export default function ExportReportScreen({
 }: ScreenProps<'ExportReport'>): JSX.Element {
   const { classId, studentId } = route.params;
   const classGroup = useClassGroup(classId);
+  const classTitle = useClassTitle(classGroup);
   const student = useStoreSelector(state =>
     selectStudentById(state, studentId),
   );
@@ -66,7 +68,7 @@ export default function ExportReportScreen({
     <ScreenContainer>
       <ScreenHeader
         title="Export PDF"
-        subtitle={joinDetails(student?.name, classGroup.name)}
+        subtitle={joinDetails(student?.name, classTitle)}
       />
       <ScreenScrollView>
         <ChipGroup

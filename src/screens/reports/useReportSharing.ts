@@ -5,6 +5,7 @@ import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { ReportRequest } from '../../services/reports/report-data-service';
 import { createReportFile } from '../../services/reports/report-file-service';
 import { waitForPaint } from '../../utils/frame-utils';
+import { logError } from '../../utils/log-utils';
 
 const RENDER_ERROR_MESSAGE =
   "Couldn't create the PDF. Try again, or choose fewer months.";
@@ -22,17 +23,22 @@ export function useReportSharing(): ReportSharing {
   const { isRunning, runTask } = useExclusiveTask();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  function handleError(error: unknown, message: string): void {
+    logError(error);
+    setErrorMessage(message);
+  }
+
   async function exportReport(request: ReportRequest): Promise<void> {
     setErrorMessage(null);
     await waitForPaint();
-    const file = await createReportFile(adapters, request).catch(() =>
-      setErrorMessage(RENDER_ERROR_MESSAGE),
+    const file = await createReportFile(adapters, request).catch(error =>
+      handleError(error, RENDER_ERROR_MESSAGE),
     );
     // Leaving the screen cancels the export.
     if (file && navigation.isFocused()) {
       await adapters.shareSheet
         .shareFile(file)
-        .catch(() => setErrorMessage(SHARE_ERROR_MESSAGE));
+        .catch(error => handleError(error, SHARE_ERROR_MESSAGE));
     }
   }
 

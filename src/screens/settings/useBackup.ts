@@ -12,6 +12,7 @@ import type { OutputFile } from '../../types/adapters';
 import type { Register } from '../../types/entities';
 import { getCurrentTimestamp } from '../../utils/date-utils';
 import { waitForPaint } from '../../utils/frame-utils';
+import { logError } from '../../utils/log-utils';
 import { showToast } from '../../utils/toast-utils';
 
 interface BackupFlow {
@@ -36,6 +37,7 @@ export function useBackup(register: Register): BackupFlow {
           await writeBackupFile(fileSystem, register, getCurrentTimestamp()),
         );
       } catch (error) {
+        logError(error);
         setFailure(describeBackupFailure(error));
       }
     });
@@ -48,7 +50,8 @@ export function useBackup(register: Register): BackupFlow {
     try {
       await dispatch(updateSettings({ lastBackupAt: getCurrentTimestamp() }));
       showToast({ message: 'Backup saved' });
-    } catch {
+    } catch (error) {
+      logError(error);
       // The usual save error would suggest that the file is missing.
       showToast({
         message: "Backup saved, but the last backup date couldn't be updated",

@@ -10,6 +10,7 @@ import {
 import type { BackupFile } from '../../services/backup/backup-schemas';
 import type { Register } from '../../types/entities';
 import { waitForPaint } from '../../utils/frame-utils';
+import { logError } from '../../utils/log-utils';
 import { showSaveErrorToast, showToast } from '../../utils/toast-utils';
 
 type RestoreDialog =
@@ -50,6 +51,7 @@ export function useRestore(
         setDialog({ kind: 'confirmation', backup });
       }
     } catch (error) {
+      logError(error);
       setDialog({ kind: 'failure', failure: describeRestoreFailure(error) });
     }
   }
@@ -61,7 +63,8 @@ export function useRestore(
     try {
       await replaceData(backup);
       showToast({ message: 'Backup restored' });
-    } catch {
+    } catch (error) {
+      logError(error);
       showSaveErrorToast();
     }
   }

@@ -21,6 +21,7 @@ const FIELD_LABELS: Record<PropertyKey, string> = {
   rollNo: 'roll number',
   order: 'position',
   withdrawalDate: 'leaving date',
+  enrollmentGaps: 'list of periods away',
   date: 'date',
   presentIds: 'list of present students',
   markedIds: 'list of marked students',

@@ -58,7 +58,9 @@ export function incrementRollNumber(rollNo: string | null): string | null {
   return prefix + String(BigInt(digits) + 1n).padStart(digits.length, '0');
 }
 
+export const ROLL_NUMBER_PREFIX = 'Roll ';
+
 /** "Roll 12", or null for a student without a roll number. */
 export function formatRollNumber(rollNo: string | null): string | null {
-  return rollNo ? `Roll ${rollNo}` : null;
+  return rollNo ? ROLL_NUMBER_PREFIX + rollNo : null;
 }

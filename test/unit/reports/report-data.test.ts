@@ -27,7 +27,7 @@ test('a month without attendance is omitted', () => {
   ]);
 });
 
-test('a month whose sessions count nobody is omitted', () => {
+test('a month whose sessions count no student is omitted', () => {
   const months = buildMonths({
     sessions: [...sessions, buildSession('2027-05-03', {})],
   });

@@ -59,7 +59,7 @@ describe('class report', () => {
     ]);
   });
 
-  test('the roll column is omitted when nobody has a roll number', () => {
+  test('the roll column is omitted when no student has a roll number', () => {
     const [page] = renderPages({ roster: [buildStudent('Asha')] });
     expect([page.header[0], page.rows[0][0], page.totals[0]]).toEqual([
       'Student',

@@ -1,6 +1,6 @@
 import { useEffect, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../themes';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../themes';
 
 /** Covers the screen briefly after it mounts, to absorb the second tap of a double tap. */
 export default function TouchBlocker(): JSX.Element | null {
