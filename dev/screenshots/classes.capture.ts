@@ -54,3 +54,21 @@ test('archived class', async ({ page, captureScreen }) => {
   await openClass(page, 'Physics 10A');
   await captureScreen('class-detail-archived');
 });
+
+test('student who has left', async ({ page, captureScreen }) => {
+  await page.goto('/?sample');
+  await openClass(page, 'Evening Tuition');
+  await getControl(page, 'button', 'Calendar').hover();
+  await page.mouse.wheel(0, 2000);
+  await captureScreen('class-detail-left');
+});
+
+test('render error', async ({ page, captureScreen }) => {
+  await page.goto('/?sample');
+  await openClass(page, 'Physics 11B');
+  await page.evaluate(() =>
+    Reflect.deleteProperty(Date.prototype, 'toLocaleDateString'),
+  );
+  await pressButton(page, 'Calendar');
+  await captureScreen('render-error');
+});
