@@ -41,7 +41,7 @@ describe('a class card', () => {
 
   test('shows the student count', async () => {
     await launchApp(buildSingleSessionRegister());
-    expect(screen.getByText(/^1 student /)).toBeOnTheScreen();
+    expect(screen.getByText('1 student')).toBeOnTheScreen();
   });
 
   test('has no Mark button without students', async () => {

@@ -28,7 +28,7 @@ export default function ToastView({
           {isError && <ThemedIcon icon={CircleAlert} color="background" />}
           <ThemedText
             color="background"
-            numberOfLines={3}
+            numberOfLines={action ? 1 : 3}
             style={styles.message}
           >
             {message}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import { Card, ThemedIcon, ThemedText } from '../../components';
+import { Card, ThemedText } from '../../components';
 import { useStoreSelector } from '../../hooks/useStore';
 import {
   selectClassSessions,
@@ -16,6 +17,7 @@ import type { ClassGroup, LocalDate } from '../../types/entities';
 import { formatCount, joinDetails } from '../../utils/text-utils';
 import { formatMarkingStatus } from './class-card-utils';
 import ClassCardAction from './ClassCardAction';
+import ClassCardDetail from './ClassCardDetail';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Class options' }];
 
@@ -66,19 +68,13 @@ function ClassCard({
             {note}
           </ThemedText>
         ) : null}
-        <View style={styles.detailsRow}>
-          <ThemedIcon icon={Users} color="textSecondary" size={14} />
-          <View style={styles.details}>
-            <ThemedText variant="caption" color="textSecondary">
-              {countText} ·
-            </ThemedText>
-            <ThemedText
-              variant="caption"
-              color={draftDate ? 'warningText' : 'textSecondary'}
-            >
-              {statusText}
-            </ThemedText>
-          </View>
+        <View style={styles.details}>
+          <ClassCardDetail icon={Users} text={countText} />
+          <ClassCardDetail
+            icon={CalendarDays}
+            text={statusText}
+            color={draftDate ? 'warningText' : undefined}
+          />
         </View>
       </Pressable>
       <ClassCardAction
@@ -106,17 +102,11 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   pressed: { opacity: PRESSED_OPACITY },
-  detailsRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    marginTop: SPACING.sm,
-  },
   details: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.md,
+    marginTop: SPACING.sm,
   },
 });
 

@@ -50,7 +50,7 @@ export default function MarkTile({
         color={mark === 'present' ? 'successSurface' : 'background'}
         style={mark !== 'present' && [styles[mark], { borderColor }]}
       />
-      <View style={styles.heading}>
+      <View style={shortRollNumber === null ? styles.corner : styles.heading}>
         {MARK_ICONS[mark]}
         {shortRollNumber !== null && (
           <ThemedText
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  corner: { position: 'absolute', top: 2, right: 4 },
   rollNumber: { flexShrink: 1 },
 });

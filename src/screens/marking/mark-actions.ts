@@ -8,6 +8,7 @@ import {
 } from '../../services/sessions/marking-service';
 import type { Student } from '../../types/entities';
 import { hideActionToast, showToast } from '../../utils/toast-utils';
+import { MARK_LABELS } from './mark-labels';
 import type { MarksStore } from './marks-store';
 import type { MarkingDay } from './useMarkingDay';
 
@@ -41,8 +42,8 @@ export function applyLongPress(
   student: Student,
 ): void {
   const marks = toggleCounted(marksStore.getMarks(), student.id);
-  const status = marks.get(student.id) === 'absent' ? 'absent' : 'not counted';
-  setMarksWithUndo(marksStore, marks, `${student.name} is ${status}`);
+  const label = MARK_LABELS[marks.get(student.id)!];
+  setMarksWithUndo(marksStore, marks, `${label}: ${student.name}`);
 }
 
 export function applyAllPresent({ marksStore, isSaved }: MarkingDay): void {
