@@ -17,6 +17,10 @@ test.each(
     'marks after the name': '1,Ana Ruiz,71\n2,Ben Okoro,94\n3,Cara Lund,65',
     'the role "Student" in every row':
       '1,Ana Ruiz,Student\n2,Ben Okoro,Student\n3,Cara Lund,Student',
+    'the role "Member" in the first row':
+      '1,Ana Ruiz,Member\n2,Ben Okoro,Captain\n3,Cara Lund,Secretary',
+    'the role "Student" in the last row':
+      'Ana Ruiz,1,Monitor\nBen Okoro,2,Prefect\nCara Lund,3,Student',
     'titles above the roll numbers':
       'Hillside Public\nPhysics 11B\n1;Ana Ruiz\n2;Ben Okoro\n3;Cara Lund',
     'as many titles as students':
@@ -56,6 +60,10 @@ test.each([
   'Choir list',
   'Chemistry List',
   'Register',
+  'Fifth Grade',
+  'Grade VII',
+  'Morning Batch',
+  'Batch A',
   "Mrs Hale's Homeroom",
 ])('omits the title "%s" above one column', title => {
   expect(listAddedStudents([title, ...NAMES].join('\n'))).toEqual(NAMES);
@@ -68,6 +76,8 @@ test.each([
   'Nimi',
   'Anna Roll',
   'Peyton List',
+  'TOM BATCH',
+  'Gina Paterno',
   'Klas Berg',
   'AMY REGISTER',
   'James Last',

@@ -19,6 +19,11 @@ test.each([
   ['Your name', "What is your child's full name?", 'Roll'],
   ['Mãe', 'Nome do aluno', 'Nº de chamada'],
   ['Father', 'Name', 'Local ID'],
+  ['Username', 'Name', 'Unique User ID'],
+  ['klasse.name', 'name', 'externKey'],
+  ['Nome da Mãe', 'Nome do Estudante', 'RA'],
+  ['Encarregado', 'Nome', 'N.º de processo'],
+  ['माता का नाम', 'नाम', 'स्कॉलर नंबर'],
   ['Father', 'Name', 'Symbol No.'],
   ['Preferred name', 'Legal name', 'Student ID Number'],
   ['Nom du responsable', "Nom de l'élève", 'N° étudiant'],
@@ -59,6 +64,12 @@ test.each([
   ['1er Apellido', 'Nombre'],
   ['النسب', 'الإسم'],
   ['Apellidos', 'Nombre'],
+  ['Ap. Paterno', 'Nombres'],
+  ['Cognom 1', 'Nom'],
+  ['Apelidos', 'Nome'],
+  ['Nachn.', 'Vorn.'],
+  ['सरनेम', 'नाम'],
+  ['الكنية', 'الاسم'],
   ['Cognome', 'Nome'],
   ['Efternamn', 'Förnamn'],
   ['Фамилия', 'Имя'],
@@ -133,10 +144,14 @@ test.each(
     'two lists side by side': `
     Roll,Name,,Roll,Name
     17,Ana Ruiz,,12,Ben Okoro`,
-    'headers in an unknown language': `
-    Rhif,Enw llawn
-    17,Ana Ruiz
-    12,Ben Okoro`,
+    'parents under "F. Name" and "M. Name"': `
+    Roll,Name,F. Name,M. Name
+    17,Ana Ruiz,Luis Vega,Eva Soto
+    12,Ben Okoro,Obi Eze,Ada Nwosu`,
+    'first names under "FName"': `
+    Roll,LName,FName
+    17,Ruiz,Ana
+    12,Okoro,Ben`,
     'generated headers': `
     Column1,Column2
     17,Ana Ruiz
@@ -183,6 +198,9 @@ test.each([
   ['Week 1', '1', '2'],
   ['Number', '+44 7700 900123', '+44 7700 900456'],
   ['Postal Code', '90210', '10001'],
+  ['Celular', '678550120', '691550345'],
+  ['Handy', '017612345', '015198765'],
+  ['CAP', '20121', '00184'],
   ['Bus No', 'B12', 'B7'],
   ['Email ID', 'a1@example.org', 'b2@example.org'],
   ['Joined', '12/03/2026', '14/03/2026'],
@@ -219,9 +237,40 @@ test('recognises a header by a column other than the name', () => {
   ]);
 });
 
-test.each(['Stu', 'Adi', 'أسماء'])(
+test.each(['Stu', 'Adi', 'أسماء', 'أسماء طالب'])(
   'does not take "%s" for a repeated header',
   name => {
     expect(listAddedStudents(`Name\nAna\n${name}`)).toEqual(['Ana', name]);
   },
 );
+
+test('reads headers in an unknown language', () => {
+  expect(
+    listAddedStudents('Rhif,Enw llawn\n17,Ana Ruiz\n12,Ben Okoro'),
+  ).toEqual(STUDENTS);
+});
+
+test('prefers unknown codes before the name to "No"', () => {
+  expect(listAddedStudents('No,Folio,Name\n1,78551,Ana\n2,64552,Ben')).toEqual([
+    'Ana #78551',
+    'Ben #64552',
+  ]);
+});
+
+test('prefers "No" to unknown codes after the name', () => {
+  expect(listAddedStudents('No,Name,Ffôn\n1,Ana,785512\n2,Ben,645523')).toEqual(
+    ['Ana #1', 'Ben #2'],
+  );
+});
+
+test('keeps an ID column unless most of its values are too long', () => {
+  expect(listAddedStudents(`Name,ID\nAna,17\nBen,${'2'.repeat(21)}`)).toEqual([
+    'Ana #17',
+  ]);
+});
+
+test('reads names under the name of the class', () => {
+  expect(
+    listAddedStudents('Roll,Class 7B,Marks\n17,Ana Ruiz,71\n12,Ben Okoro,94'),
+  ).toEqual(STUDENTS);
+});

@@ -28,7 +28,19 @@ test.each([
   'Moyenne de la classe',
   'Anzahl der Schüler',
   'Total de alumnos',
+  "Nombre d'élèves",
+  'Mögliche Punkte',
+  'Media de la clase',
+  'Estudiante de prueba',
+  'Média da turma',
+  'Il Dirigente Scolastico',
+  'Średnia klasy',
+  'Классный руководитель',
+  'कक्षा का औसत',
+  'प्रधानाध्यापक',
   'कुल छात्र',
+  'متوسط الصف',
+  'مديرة المدرسة',
   'عدد الطلاب',
 ])('flags the label "%s"', label => {
   expect(listAddedStudents(`Name\nAna Ruiz\n${label}`)).toEqual(['Ana Ruiz']);
@@ -54,6 +66,8 @@ test.each([
   'Lew Grade',
   'Sam Tutor',
   'Des Male',
+  'Media Karimi',
+  'Ana da Ponte',
   'Test Student 4',
 ])('keeps the name "%s"', name => {
   expect(listAddedStudents(`Name\nAna Ruiz\n${name}`)).toEqual([
@@ -92,6 +106,7 @@ test.each([
   'TA',
   'TeacherEnrollment',
   'Lehrer',
+  'Dozentin',
 ])('flags the role "%s"', role => {
   const [row] = previewRows(`Name,Role\nMia Hale,${role}\nAna Ruiz,Student`);
   expect(row.reason).toBe(`Not a student (${role})`);
@@ -128,3 +143,12 @@ test('flags a count below a list without roll numbers', () => {
     'Ben',
   ]);
 });
+
+test.each(['Profil', 'Papéis', 'Ruoli', 'الأدوار'])(
+  'reads roles under "%s"',
+  header => {
+    expect(
+      listAddedStudents(`Name,${header}\nMia Hale,Teacher\nAna Ruiz,Student`),
+    ).toEqual(['Ana Ruiz']);
+  },
+);

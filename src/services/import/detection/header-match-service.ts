@@ -66,7 +66,7 @@ function matchWholeText(text: string): HeaderMatch | null {
   const words = splitHeaderWords(text);
   const kind = findKind(words);
   // "Name:" usually labels the next cell of a title block.
-  const isExact = !text.endsWith(':') && !ambiguousWords.has(words.join(''));
+  const isExact = !text.endsWith(':') && !ambiguousWords.has(words.join(' '));
   return kind ? { kind, isExact } : null;
 }
 

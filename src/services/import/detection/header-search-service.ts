@@ -1,3 +1,4 @@
+import { foldPhrase, hasDigit, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import {
   countFilledCells,
@@ -10,13 +11,30 @@ import {
   matchHeader,
   type HeaderMatch,
 } from './header-match-service';
+import { isStudentWord } from './synonym-service';
 
 const SEARCH_ROW_COUNT = 50;
 const NEIGHBOR_DISTANCE = 3;
 const SCORES = { exactName: 3, partialName: 2, exactId: 1, secondMatch: 2 };
 const MAX_SCORE = SCORES.exactName + SCORES.secondMatch;
 
-/** Omits a match that the nearby rows share, such as the role "Student". */
+/** True for "Student" or "Member" after a student's number or name. */
+function isRoleValue(
+  cell: string,
+  row: TableRow,
+  neighbors: TableRow[],
+): boolean {
+  const firstValue = getFirstValue(row);
+  return (
+    isStudentWord(foldPhrase(cell)) &&
+    !matchHeader(firstValue) &&
+    (hasDigit(firstValue) ||
+      !isSingleWord(firstValue) ||
+      neighbors.some(({ cells }) => cells.includes(cell)))
+  );
+}
+
+/** Omits roles, and matches that the nearby rows share, such as "Class 7". */
 function matchRow(rows: TableRow[], rowIndex: number): HeaderMatch[] {
   const neighbors = [
     ...rows.slice(Math.max(0, rowIndex - NEIGHBOR_DISTANCE), rowIndex),
@@ -26,7 +44,11 @@ function matchRow(rows: TableRow[], rowIndex: number): HeaderMatch[] {
     const match = matchHeader(cell);
     const hasSameKind = (row: TableRow): boolean =>
       matchHeader(getCell(row, column))?.kind === match?.kind;
-    return match && !isMajority(neighbors, hasSameKind) ? match : [];
+    return match &&
+      !isMajority(neighbors, hasSameKind) &&
+      !isRoleValue(cell, rows[rowIndex], neighbors)
+      ? match
+      : [];
   });
 }
 

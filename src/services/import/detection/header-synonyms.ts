@@ -27,9 +27,9 @@ export const HEADER_SYNONYMS = {
     नाव, اسم, الاسم, أسماء`,
 
   firstName: `
-    first name, first names, first, name first, fname, given name,
-    given names, given, forename, forenames, christian name, prénom, prénoms,
-    prénom 1, vorname, vornamen, rufname, primer nombre, primeiro nome,
+    first name, first names, first, name first, given name, given names,
+    given, forename, forenames, christian name, prénom, prénoms, prénom 1,
+    vorname, vornamen, vorn, rufname, primer nombre, primeiro nome,
     nome próprio, voornaam, voornamen, roepnaam, förnamn, fornavn, etunimi,
     imię, imiona, keresztnév, etunimet, prenume, ad, adı, पहला नाम, प्रथम नाम,
     الاسم الأول, الاسم الشخصي`,
@@ -43,19 +43,23 @@ export const HEADER_SYNONYMS = {
   lastName: `
     last name, last names, last, name last, lname, surname, surnames,
     family name, second name, nom de famille, nom d'usage, nom de naissance,
-    nachname, familienname, zuname, apellido, apellidos, primer apellido,
-    1er apellido, apellido 1, apellido paterno, cognome, cognoms, sobrenome,
-    apelido, último nome, achternaam, familienaam, efternamn, efternavn,
-    etternavn, sukunimi, nazwisko, příjmení, priezvisko, prezime, vezetéknév,
-    soyad, soyadı, επώνυμο, фамилия, прізвище, उपनाम, कुलनाम, अंतिम नाम,
-    اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب, النسب`,
+    nachname, nachn, familienname, zuname, apellido, apellidos,
+    primer apellido, 1er apellido, apellido 1, apellido paterno, ap paterno,
+    paterno, cognome, cognoms, cognom, cognom 1, primer cognom, sobrenome,
+    apelido, apelidos, último nome, achternaam, familienaam, efternamn,
+    efternavn, etternavn, sukunimi, nazwisko, příjmení, priezvisko, prezime,
+    vezetéknév, soyad, soyadı, επώνυμο, фамилия, прізвище, उपनाम, कुलनाम,
+    सरनेम, अंतिम नाम, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب,
+    العائلة, الكنية, النسب`,
 
   secondLastName: `
-    segundo apellido, 2º apellido, 2do apellido, apellido 2, apellido materno`,
+    segundo apellido, 2º apellido, 2do apellido, apellido 2, apellido materno,
+    ap materno, materno, cognom 2, segon cognom`,
 
-  // Replaces a missing first name.
-  shortName:
-    'preferred name, preferred first name, nickname, known as, initials, voorletters',
+  // Replaces a missing first name. Beside "Name", "F. Name" is the father's.
+  shortName: `
+    preferred name, preferred first name, nickname, known as, initials, fname,
+    voorletters`,
 
   roll: `
     roll, roll no, roll nos, roll number, roll num, roll id, rno, class roll,
@@ -65,21 +69,24 @@ export const HEADER_SYNONYMS = {
     अनुक्रमांक, رقم الجلوس`,
 
   studentId: `
-    sis id, sis user id, org defined id, id number, identifier, sid, upn, usn,
-    prn, lrn, admission no, admission number, admission id, adm no, admn no,
-    adno, enrollment, enrollment no, enrollment number, enrollment id,
-    enrolment, enrolment no, enrolment number, enrolment id, enroll no,
-    registration no, registration number, registration id, register no,
-    register number, reg no, regd no, regn no, reg number, reg id, index no,
-    index number, matric no, matric number, matriculation number, gr no,
-    hall ticket no, hall ticket number, university id, school id, college id,
-    registration, exam no, exam number, matricule, no d'inscription, ine,
-    matrikelnummer, matrikelnr, matrícula, matricola, expediente, legajo, nia,
-    stamnummer, stamnr, nr albumu, numer albumu, nr indeksu, numer indeksu,
-    okul no, nr matricol, număr matricol, nis, nisn, nim, αριθμός μητρώου,
-    номер зачетной книжки, प्रवेश संख्या, प्रवेश क्रमांक, नामांकन संख्या,
-    पंजीकरण संख्या, رقم القيد, رقم التسجيل, الرقم الجامعي, الرقم الأكاديمي,
-    الرقم المدرسي, 学号, 學號, 学籍番号, 학번`,
+    sis id, sis user id, org defined id, unique id, unique user id,
+    external id, extern key, id number, identifier, sid, upn, uln, ssid, osis,
+    cwid, usn, prn, lrn, admission no, admission number, admission id, adm no,
+    admn no, adno, enrollment, enrollment no, enrollment number,
+    enrollment id, enrolment, enrolment no, enrolment number, enrolment id,
+    enroll no, registration no, registration number, registration id,
+    register no, register number, reg no, regd no, regn no, reg number,
+    reg id, index no, index number, matric no, matric number,
+    matriculation number, gr no, hall ticket no, hall ticket number,
+    university id, school id, college id, registration, exam no, exam number,
+    matricule, no d'inscription, ine, matrikelnummer, matrikelnr, matr nr,
+    matrícula, matricola, expediente, legajo, nia, ra, no de processo,
+    número de processo, stamnummer, stamnr, nr albumu, numer albumu,
+    nr indeksu, numer indeksu, okul no, nr matricol, număr matricol, nis,
+    nisn, nim, αριθμός μητρώου, номер зачетной книжки, प्रवेश संख्या,
+    प्रवेश क्रमांक, नामांकन संख्या, पंजीकरण संख्या, स्कॉलर नंबर, رقم القيد,
+    رقم التسجيل, الرقم الجامعي, الرقم الأكاديمي, الرقم المدرسي, رقم مسار, 学号,
+    學號, 学籍番号, 학번`,
 
   id: `
     id, id no, uid, user id, code, identifiant, kennung, código, codice,
@@ -97,6 +104,6 @@ export const HEADER_SYNONYMS = {
 
   role: `
     role, roles, user role, course role, role name, user type, member type,
-    enrollment type, rolle, rollen, rol, ruolo, papel, função, rola, роль,
-    भूमिका, الدور`,
+    enrollment type, account type, profil, rolle, rollen, rol, ruolo, ruoli,
+    papel, papéis, perfil, função, rola, роль, роли, भूमिका, الدور, الأدوار`,
 };

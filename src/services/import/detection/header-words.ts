@@ -33,21 +33,23 @@ export const OTHER_COLUMN_WORDS = `
   aadhaar, aadhar, bank, bus, locker, date, dob, birth, birthday, age, gender,
   sex, status, timestamp, remarks, notes, comments, signature, mon, tue, wed,
   monday, tuesday, wednesday, père, mère, responsable, professeur,
-  utilisateur, classe, groupe, école, sexe, lieu, année, note, vater, vaters,
-  mutter, eltern, erziehungsberechtigte, lehrer, benutzername, klasse, kurs,
-  schule, geschlecht, geburtsdatum, plz, telefon, adresse, padre, madre,
-  apoderado, profesor, docente, usuario, curso, grupo, escuela, sexo, fecha,
-  edad, teléfono, correo, nota, genitore, utente, nascita, voto, pai, mãe,
-  responsável, encarregado, turma, escola, ouder, klas, klasa, rodzica, класс,
-  группа, родителя, телефон, पिता, माता, अभिभावक, शिक्षक, कक्षा, विद्यालय,
-  मोबाइल, जन्म, الأب, الأم, ولي, المعلم, المستخدم, الصف, الفصل, المدرسة,
-  الهاتف, الجوال`;
+  utilisateur, classe, groupe, école, sexe, portable, cp, lieu, année, note,
+  vater, vaters, mutter, eltern, erziehungsberechtigte, lehrer, benutzername,
+  klasse, kurs, schule, geschlecht, geburtsdatum, geb, handy, plz, telefon,
+  adresse, padre, madre, apoderado, profesor, docente, usuario, curso, grupo,
+  escuela, sexo, fecha, edad, teléfono, celular, móvil, correo, nota,
+  genitore, utente, nascita, cellulare, cap, voto, pai, mãe, responsável,
+  encarregado, telefone, cep, turma, escola, ouder, telefoon, klas, klasa,
+  rodzica, класс, группа, родителя, телефон, पिता, माता, अभिभावक, शिक्षक,
+  कक्षा, विद्यालय, मोबाइल, फोन, जन्म, الأب, الأم, ولي, المعلم, المستخدم, الصف,
+  الفصل, المدرسة, الهاتف, الجوال`;
 
 /** Headers that are also people's names, so that one alone proves nothing. */
 export const AMBIGUOUS_WORDS = `
   first, last, middle, given, roll, rolle, rola, row, no, mi, sr, sid, nia,
-  ine, ad, adı, ime, nimi, név, nama, meno, code, player, child, childs,
-  schüler, scholar, stu, stud, nis, nim, طالب, أسماء, م, ت`;
+  ra, paterno, materno, vorn, osis, ine, ad, adı, ime, nimi, név, nama, meno,
+  code, player, child, childs, schüler, scholar, stu, stud, nis, nim, طالب,
+  أسماء, أسماء طالب, م, ت`;
 
 /** Values that stand for a missing number. */
 export const MISSING_VALUE_WORDS = `
@@ -75,11 +77,19 @@ export const TITLE_WORDS = `
   attendance, students, pupils, names, class, homeroom, section, year, term,
   semester, session, period, course, subject, teacher, school, academy,
   college, university, institute, department, club, vidyalaya, maths, grade,
-  batch, mathematics, science, physics, chemistry, biology, history,
-  geography, roster, liste, classe, école, lycée, klasse, klassenliste,
-  schule, gymnasium, listado, clase, curso, alumnos, colegio, escuela, elenco,
-  scuola, turma, alunos, escola, klasa, список, класс, школа, सूची, कक्षा,
-  विद्यालय, قائمة, كشف, الصف, مدرسة`;
+  mathematics, science, physics, chemistry, biology, history, geography,
+  roster, liste, classe, école, lycée, klasse, klassenliste, schule,
+  gymnasium, listado, clase, curso, alumnos, colegio, escuela, elenco, scuola,
+  turma, alunos, escola, klasa, список, класс, школа, सूची, कक्षा, विद्यालय,
+  قائمة, كشف, الصف, مدرسة`;
 
 /** Title words that are also parts of names, as in "Peyton List". */
-export const AMBIGUOUS_TITLE_WORDS = 'list, register, lista, klas';
+export const AMBIGUOUS_TITLE_WORDS = `
+  list, register, batch, lista, klas`;
+
+/** Beside one of AMBIGUOUS_TITLE_WORDS, these mark a title: "Fifth Grade". */
+export const TITLE_QUALIFIERS = `
+  second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth,
+  eleventh, twelfth, one, two, three, four, five, six, seven, eight, nine,
+  ten, eleven, twelve, morning, afternoon, evening, weekend, junior, senior,
+  new, book, sheet, report`;

@@ -3,7 +3,7 @@ import { mapColumns } from './column-mapping-service';
 import { findHeaderRange, mergeHeaderRows } from './header-range-service';
 import { inferRowLayout } from './row-inference-service';
 
-interface TableSections {
+export interface TableSections {
   /** The titles and the header. */
   leadingRows: TableRow[];
   /** One text for each column. Empty without a header. */

@@ -1,4 +1,4 @@
-import { isNameLike, isSingleWord } from '../cell-utils';
+import { hasDigit, isNameLike, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import { isMajority, listColumns } from '../table-utils';
 import { isInferable, listIndices, type Column } from './column-utils';
@@ -31,6 +31,13 @@ function omitRespondentColumns(columns: Column[]): Column[] {
 
 function hasExactHeader({ match }: Column): boolean {
   return match?.isExact ?? false;
+}
+
+function hasNameValues({ values }: Column): boolean {
+  return isMajority(
+    values,
+    value => isNameLike(value) && !isSingleWord(value) && !hasDigit(value),
+  );
 }
 
 function hasWholeNames({ match, values }: Column): boolean {
@@ -75,5 +82,9 @@ export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
       isInferable(column) ||
       (column.match?.kind === 'other' && hasStudentWord(column.header)),
   );
-  return inferNameColumns(rows, listIndices(inferableColumns));
+  const nameColumns = inferNameColumns(rows, listIndices(inferableColumns));
+  // The names can be under a header such as "Class 7B".
+  return nameColumns.length > 0
+    ? nameColumns
+    : inferNameColumns(rows, listIndices(textColumns.filter(hasNameValues)));
 }

@@ -16,10 +16,10 @@ const EMAIL_OR_PHONE = /@|^\+/;
 /** Excludes a constant class number, and UUIDs or addresses that serve as IDs. */
 function hasUsableIds({ match, values }: Column): boolean {
   const isConstant = values.length > 2 && new Set(values).size === 1;
-  const isUsableId = (value: string): boolean =>
-    match?.kind === 'roll' ||
-    (value.length <= MAX_ROLL_NUMBER_LENGTH && !EMAIL_OR_PHONE.test(value));
-  return !isConstant && isMajority(values, isUsableId);
+  const isUnusableId = (value: string): boolean =>
+    match?.kind !== 'roll' &&
+    (value.length > MAX_ROLL_NUMBER_LENGTH || EMAIL_OR_PHONE.test(value));
+  return values.length > 0 && !isConstant && !isMajority(values, isUnusableId);
 }
 
 /** True for an unknown header such as "Seat No" or "Badge ID". */
@@ -37,6 +37,12 @@ export function mapRollColumn(
   // A header with a digit is a date, a week or a test.
   const unknownColumns = columns.filter(
     column => isInferable(column) && !hasDigit(column.header),
+  );
+  // After the name, a code can be a phone number or a postcode.
+  const leadingColumns = columns.filter(
+    column =>
+      column.match?.kind === 'number' ||
+      (column.index < nameColumns[0] && unknownColumns.includes(column)),
   );
   // Unordered numbers under an unknown header are usually marks.
   const fallbackConfidence = columns.some(({ header }) => header)
@@ -56,6 +62,7 @@ export function mapRollColumn(
       unknownColumns.filter(hasIdSuffix),
       ROLL_CONFIDENCE.unordered,
     ) ??
+    inferColumn(leadingColumns, ROLL_CONFIDENCE.code) ??
     findColumn(idColumns, 'number') ??
     inferColumn(unknownColumns, ROLL_CONFIDENCE.code) ??
     findColumn(idColumns, 'serial') ??

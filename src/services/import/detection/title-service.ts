@@ -8,14 +8,25 @@ import {
   joinCells,
 } from '../table-utils';
 import { mapColumns } from './column-mapping-service';
-import { matchHeader } from './header-match-service';
-import { AMBIGUOUS_TITLE_WORDS, TITLE_WORDS } from './header-words';
+import { isNameHeader, matchHeader } from './header-match-service';
+import {
+  AMBIGUOUS_TITLE_WORDS,
+  TITLE_QUALIFIERS,
+  TITLE_WORDS,
+} from './header-words';
 import { isIdentifier } from './roll-inference-service';
 
 const titleWords = new Set(parsePhrases(TITLE_WORDS));
 const ambiguousTitleWords = new Set(parsePhrases(AMBIGUOUS_TITLE_WORDS));
+const titleQualifiers = new Set(parsePhrases(TITLE_QUALIFIERS));
 
 const CAPITALIZED_WORDS = /^\p{Lu}\S*( \p{Lu}\S*){1,2}$/u;
+// The "7", "B" and "VII" of a class name.
+const CLASS_CODE = /^(\p{N}+|[a-z]|[ivx]+)$/u;
+
+function isTitleQualifier(word: string): boolean {
+  return titleQualifiers.has(word) || CLASS_CODE.test(word);
+}
 
 /** True for "Class List", "Name List" and "Choir list", but not "Peyton List". */
 function hasTitleWords(text: string): boolean {
@@ -23,10 +34,26 @@ function hasTitleWords(text: string): boolean {
   const otherWords = words.filter(word => !ambiguousTitleWords.has(word));
   const hasAmbiguousWord = otherWords.length < words.length;
   const isPossibleName =
-    CAPITALIZED_WORDS.test(text) && !otherWords.some(matchHeader);
+    CAPITALIZED_WORDS.test(text) &&
+    !otherWords.some(word => isTitleQualifier(word) || matchHeader(word));
   return (
     words.some(word => titleWords.has(word)) ||
     (hasAmbiguousWord && !isPossibleName)
+  );
+}
+
+export function isTitleText(text: string): boolean {
+  return text.includes(':') || hasTitleWords(text);
+}
+
+/** True for "Class 7B", but not "Yoga Class", which has the form of a name. */
+export function hasOnlyTitleWords(text: string): boolean {
+  return splitWords(text).every(
+    word =>
+      titleWords.has(word) ||
+      ambiguousTitleWords.has(word) ||
+      isTitleQualifier(word) ||
+      isNameHeader(word),
   );
 }
 
@@ -49,10 +76,9 @@ export function countTitleRows(rows: TableRow[]): number {
     const isBeforeBlankRow = rows[index + 1]?.rowNumber > row.rowNumber + 1;
     return (
       !name ||
-      name.includes(':') ||
       (hasDigit(name) && !hasNumberedNames) ||
       (hasSeveralColumns && isBeforeBlankRow) ||
-      hasTitleWords(name)
+      isTitleText(name)
     );
   }
   return Math.max(

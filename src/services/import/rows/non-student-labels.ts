@@ -8,10 +8,14 @@ export const NON_STUDENT_ROLES = `
   trainer, faculty, staff, assistant, aide, administrator, admin, manager,
   designer, grader, observer, organizer, proctor, invigilator, examiner,
   parent, guardian, relative, enseignant, enseignante, professeur, directeur,
-  lehrer, lehrerin, lehrkraft, klassenlehrer, klassenlehrerin, dozent,
-  profesor, profesora, professora, docente, director, insegnante, docent,
-  leraar, nauczyciel, учитель, преподаватель, शिक्षक, अध्यापक, प्रधानाचार्य,
-  معلم, المعلم, المعلمة, مدرس, المدير`;
+  directrice, lehrer, lehrerin, lehrkraft, klassenlehrer, klassenlehrerin,
+  klassenleitung, schulleiter, schulleiterin, schulleitung, dozent, dozentin,
+  profesor, profesora, professora, docente, director, directora, diretor,
+  diretora, coordinador, coordinadora, coordenador, coordenadora, insegnante,
+  docent, leraar, nauczyciel, учитель, преподаватель, руководитель, директор,
+  शिक्षक, अध्यापक, शिक्षिका, अध्यापिका, कक्षाध्यापक, प्रधानाध्यापक,
+  प्रधानाचार्य, معلم, معلمة, المعلم, المعلمة, مدرس, مدير, مديرة, المدير,
+  المديرة`;
 
 /** Roles that are also names, and so count in a role column only. */
 export const AMBIGUOUS_ROLES = 'ta, guest, owner';
@@ -24,24 +28,32 @@ export const LABEL_WORDS = `
   female, students, pupils, sign, signed, remarks, note, notes, weight,
   posting, continued, combined, jumlah, yhteensä, celkem, összesen, σύνολο,
   effectif, moyenne, garçons, filles, élèves, summe, gesamt, insgesamt,
-  anzahl, durchschnitt, datum, jungen, mädchen, promedio, fecha, alumnos,
-  estudiantes, totale, alunni, alunos, totaal, aantal, gemiddelde, totalt,
-  razem, toplam, итого, всего, कुल, योग, दिनांक, المجموع, مجموع, الإجمالي,
-  إجمالي, العدد, عدد, التاريخ`;
+  anzahl, durchschnitt, kursdurchschnitt, klassendurchschnitt, mittelwert,
+  punkte, datum, jungen, mädchen, promedio, media, puntos, hombres, mujeres,
+  fecha, alumnos, estudiantes, totale, alunni, punti, maschi, femmine, data,
+  pontos, alunos, totaal, aantal, gemiddelde, punten, totalt, razem, średnia,
+  punkty, toplam, итого, всего, дата, балл, баллы, कुल, योग, दिनांक, तारीख,
+  अंक, औसत, उपस्थित, अनुपस्थित, المجموع, مجموع, الإجمالي, إجمالي, العدد, عدد,
+  التاريخ, النقاط, متوسط, المتوسط`;
 
 export const LABEL_QUALIFIERS = `
   no, number, grand, sub, overall, daily, class, section, subject, form,
   course, student, roll, enrolled, records, rows, possible, max, min, due,
-  manual, head, vice, général, generale, classe, schüler, leerlingen, छात्र,
-  विद्यार्थी, संख्या, कक्षा, الطلاب, الكلي`;
+  manual, head, vice, général, generale, classe, nombre, possibles, mögliche,
+  schüler, clase, posibles, corso, turma, possíveis, leerlingen, klasy,
+  средний, классный, छात्र, विद्यार्थी, संख्या, कक्षा, الطلاب, الطالبات, الصف,
+  الفصل, المادة, المدرسة, الكلي`;
 
 /** Ignored, except as the first word, where they are initials or given names. */
-export const LABEL_CONNECTORS = 'of, the, in, on, s, de, des, d, la, der';
+export const LABEL_CONNECTORS = `
+  of, the, in, on, s, de, des, d, la, der, del, da, do, का, की, के`;
 
 /** A label when nothing else is in the cell. */
 export const LABEL_PHRASES = `
   test student, student test, demo student, h.o.d, mean, sum, std dev,
-  standard deviation, confidential`;
+  standard deviation, confidential, étudiant test, chef d'établissement,
+  le chef d'établissement, estudiante de prueba, profesor jefe,
+  dirigente scolastico, il dirigente scolastico, رائد الفصل`;
 
 /** A label whatever follows. */
 export const LABEL_PREFIXES = `
