@@ -5,6 +5,9 @@ const INVISIBLE_CHARACTERS =
 // Includes control characters, and a ZWNJ or ZWJ that follows no letter.
 const WHITE_SPACE_RUNS = /(?:^|[\s\p{Cc}])[\s\p{Cc}\u200C-\u200D]*/gu;
 
+// Without a match, the text is printable ASCII that only needs trimming.
+const NON_ASCII_OR_DOUBLE_SPACE = /[^ -~]| {2}/;
+
 // Hermes constructs a collator for each localeCompare call, so one is shared.
 const naturalCollator = new Intl.Collator('en', {
   numeric: true,
@@ -13,6 +16,9 @@ const naturalCollator = new Intl.Collator('en', {
 
 /** Converts to NFC, removes invisible characters and collapses white space. */
 export function normalizeText(text: string): string {
+  if (!NON_ASCII_OR_DOUBLE_SPACE.test(text)) {
+    return text.trim();
+  }
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(WHITE_SPACE_RUNS, ' ')

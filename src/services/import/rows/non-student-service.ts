@@ -99,8 +99,8 @@ function isLabelRow(
   }
   // Beside a name, a text with a digit is an ID, such as "STAFF-001".
   const isLabelCell = (text: string): boolean =>
-    hasLetter(text) &&
     !(name && hasDigit(text)) &&
+    hasLetter(text) &&
     !missingValueWords.has(foldPhrase(text)) &&
     isLabel(text);
   if ([rollNo, serial].some(isLabelCell)) {
