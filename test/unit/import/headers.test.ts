@@ -22,6 +22,7 @@ test.each([
   ['Username', 'Name', 'Unique User ID'],
   ['klasse.name', 'name', 'externKey'],
   ['Nome da Mãe', 'Nome do Estudante', 'RA'],
+  ['पिता', 'नाम', 'नामांकन क्रमांक'],
   ['Encarregado', 'Nome', 'N.º de processo'],
   ['माता का नाम', 'नाम', 'स्कॉलर नंबर'],
   ['Father', 'Name', 'Symbol No.'],
@@ -152,6 +153,10 @@ test.each(
     Roll,LName,FName
     17,Ruiz,Ana
     12,Okoro,Ben`,
+    '"Pupil" after an unknown header': `
+    Pick up,Pupil,Roll
+    Luis Ruiz,Ana Ruiz,17
+    Ada Okoro,Ben Okoro,12`,
     'generated headers': `
     Column1,Column2
     17,Ana Ruiz

@@ -3,6 +3,7 @@ import type { TableRow } from '../import-types';
 import {
   countFilledCells,
   getCell,
+  getColumnValues,
   getFirstValue,
   isMajority,
 } from '../table-utils';
@@ -20,17 +21,24 @@ const MAX_SCORE = SCORES.exactName + SCORES.secondMatch;
 
 /** True for "Student" or "Member" after a student's number or name. */
 function isRoleValue(
-  cell: string,
-  row: TableRow,
-  neighbors: TableRow[],
+  rows: TableRow[],
+  rowIndex: number,
+  column: number,
 ): boolean {
-  const firstValue = getFirstValue(row);
+  const cell = getCell(rows[rowIndex], column);
+  const firstValue = getFirstValue(rows[rowIndex]);
+  if (!isStudentWord(foldPhrase(cell)) || matchHeader(firstValue)) {
+    return false;
+  }
+  const valuesBelow = getColumnValues(
+    rows.slice(rowIndex + 1, SEARCH_ROW_COUNT),
+    column,
+  );
+  const isNameOrId = (text: string): boolean =>
+    hasDigit(text) || !isSingleWord(text);
   return (
-    isStudentWord(foldPhrase(cell)) &&
-    !matchHeader(firstValue) &&
-    (hasDigit(firstValue) ||
-      !isSingleWord(firstValue) ||
-      neighbors.some(({ cells }) => cells.includes(cell)))
+    !isMajority(valuesBelow, isNameOrId) &&
+    (isNameOrId(firstValue) || valuesBelow.includes(cell))
   );
 }
 
@@ -46,7 +54,7 @@ function matchRow(rows: TableRow[], rowIndex: number): HeaderMatch[] {
       matchHeader(getCell(row, column))?.kind === match?.kind;
     return match &&
       !isMajority(neighbors, hasSameKind) &&
-      !isRoleValue(cell, rows[rowIndex], neighbors)
+      !isRoleValue(rows, rowIndex, column)
       ? match
       : [];
   });

@@ -84,9 +84,9 @@ export const HEADER_SYNONYMS = {
     número de processo, stamnummer, stamnr, nr albumu, numer albumu,
     nr indeksu, numer indeksu, okul no, nr matricol, număr matricol, nis,
     nisn, nim, αριθμός μητρώου, номер зачетной книжки, प्रवेश संख्या,
-    प्रवेश क्रमांक, नामांकन संख्या, पंजीकरण संख्या, स्कॉलर नंबर, رقم القيد,
-    رقم التسجيل, الرقم الجامعي, الرقم الأكاديمي, الرقم المدرسي, رقم مسار, 学号,
-    學號, 学籍番号, 학번`,
+    प्रवेश क्रमांक, नामांकन संख्या, नामांकन क्रमांक, पंजीकरण संख्या,
+    पंजीकरण क्रमांक, स्कॉलर नंबर, رقم القيد, رقم التسجيل, الرقم الجامعي,
+    الرقم الأكاديمي, الرقم المدرسي, رقم مسار, 学号, 學號, 学籍番号, 학번`,
 
   id: `
     id, id no, uid, user id, code, identifiant, kennung, código, codice,

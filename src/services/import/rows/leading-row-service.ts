@@ -1,42 +1,22 @@
-import { hasDigit, isNameLike, isSingleWord } from '../cell-utils';
+import { compareNaturalOrder } from '../../../utils/text-utils';
+import { isNameLike } from '../cell-utils';
 import { isGroupHeader, matchHeader } from '../detection/header-match-service';
 import type { TableSections } from '../detection/layout-service';
 import { isIdentifier } from '../detection/roll-inference-service';
 import { hasOnlyTitleWords, isTitleText } from '../detection/title-service';
 import type { TableLayout, TableRow } from '../import-types';
-import { getCell, getFirstValue, joinCells } from '../table-utils';
-
-/** Fewer names above a header can be those of the school and the teacher. */
-const MIN_STUDENT_COUNT_ABOVE_HEADER = 3;
+import {
+  countFilledCells,
+  getCell,
+  joinCells,
+  takeSample,
+} from '../table-utils';
 
 interface LeadingNames {
   /** Sorting a whole sheet moves students above its header. */
   studentRows: TableRow[];
   /** Probably titles or a header. They are flagged, so the user can add them. */
   ambiguousRows: TableRow[];
-}
-
-/** True for "Teacher, Mrs Hale" and "Venue:, Main Hall" in a title block. */
-function startsWithLabel(row: TableRow): boolean {
-  const text = getFirstValue(row);
-  return (
-    isTitleText(text) ||
-    (isSingleWord(text) && matchHeader(text) !== null && isNameLike(text))
-  );
-}
-
-function isStudentRow(
-  row: TableRow,
-  { nameColumns, rollColumn }: TableLayout,
-): boolean {
-  const name = joinCells(row, nameColumns);
-  return (
-    isNameLike(name) &&
-    !hasDigit(name) &&
-    !isTitleText(name) &&
-    !startsWithLabel(row) &&
-    (rollColumn === null || isIdentifier(getCell(row, rollColumn)))
-  );
 }
 
 function isKnownHeader(text: string): boolean {
@@ -47,22 +27,47 @@ function isPossibleName(text: string): boolean {
   return isNameLike(text) && !hasOnlyTitleWords(text) && !isGroupHeader(text);
 }
 
+function isSortedBy(rows: TableRow[], column: number): boolean {
+  const values = takeSample(rows).map(row => getCell(row, column));
+  return values
+    .slice(1)
+    .every((value, index) => compareNaturalOrder(values[index], value) <= 0);
+}
+
+function resemblesDataRow(
+  row: TableRow,
+  dataRows: TableRow[],
+  { nameColumns, rollColumn }: TableLayout,
+): boolean {
+  return (
+    !isTitleText(joinCells(row, nameColumns)) &&
+    (rollColumn === null || isIdentifier(getCell(row, rollColumn))) &&
+    takeSample(dataRows).some(
+      dataRow => countFilledCells(dataRow) <= countFilledCells(row),
+    )
+  );
+}
+
 /** Finds the rows before the data that can be students, so that none is lost. */
 export function findLeadingNames(
-  { leadingRows, headers }: TableSections,
+  { leadingRows, headers, dataRows }: TableSections,
   layout: TableLayout,
 ): LeadingNames {
+  const hasName = (row: TableRow): boolean =>
+    isPossibleName(joinCells(row, layout.nameColumns));
   if (!headers.some(isKnownHeader)) {
-    const ambiguousRows = leadingRows.filter(row =>
-      isPossibleName(joinCells(row, layout.nameColumns)),
+    return { studentRows: [], ambiguousRows: leadingRows.filter(hasName) };
+  }
+  const nameRows = leadingRows.slice(0, layout.startIndex).filter(hasName);
+  const ambiguousRows = nameRows.filter(row =>
+    resemblesDataRow(row, dataRows, layout),
+  );
+  const isSortedWithHeader =
+    ambiguousRows.length > 0 &&
+    layout.nameColumns.some(column =>
+      isSortedBy([...leadingRows, ...dataRows], column),
     );
-    return { studentRows: [], ambiguousRows };
-  }
-  const rowsAboveHeader = leadingRows.slice(0, layout.startIndex);
-  const nameRows = rowsAboveHeader.filter(row => isStudentRow(row, layout));
-  if (nameRows.length < MIN_STUDENT_COUNT_ABOVE_HEADER) {
-    return { studentRows: [], ambiguousRows: nameRows };
-  }
-  const firstIndex = rowsAboveHeader.indexOf(nameRows[0]);
-  return { studentRows: rowsAboveHeader.slice(firstIndex), ambiguousRows: [] };
+  return isSortedWithHeader
+    ? { studentRows: nameRows, ambiguousRows: [] }
+    : { studentRows: [], ambiguousRows };
 }
