@@ -91,7 +91,7 @@ describe('the preview', () => {
   });
 
   test('the header switch restores a name that resembles a title', async () => {
-    await previewFile('Lew Grade\nAna Ruiz\nBen Okoro');
+    await previewFile('Eva Class\nAna Ruiz\nBen Okoro');
     await pressControl('switch', 'First row is header');
     expect(screen.getByText('Add 3 students')).toBeOnTheScreen();
   });

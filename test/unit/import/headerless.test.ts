@@ -76,6 +76,7 @@ test.each([
   'Nimi',
   'Anna Roll',
   'Peyton List',
+  'Lew Grade',
   'TOM BATCH',
   'Gina Paterno',
   'Klas Berg',

@@ -76,7 +76,7 @@ export const NUMBERED_GROUP_WORDS =
 export const TITLE_WORDS = `
   attendance, students, pupils, names, class, homeroom, section, year, term,
   semester, session, period, course, subject, teacher, school, academy,
-  college, university, institute, department, club, vidyalaya, maths, grade,
+  college, university, institute, department, club, vidyalaya, maths,
   mathematics, science, physics, chemistry, biology, history, geography,
   roster, liste, classe, école, lycée, klasse, klassenliste, schule,
   gymnasium, listado, clase, curso, alumnos, colegio, escuela, elenco, scuola,
@@ -85,7 +85,7 @@ export const TITLE_WORDS = `
 
 /** Title words that are also parts of names, as in "Peyton List". */
 export const AMBIGUOUS_TITLE_WORDS = `
-  list, register, batch, lista, klas`;
+  list, register, grade, batch, lista, klas`;
 
 /** Beside one of AMBIGUOUS_TITLE_WORDS, these mark a title: "Fifth Grade". */
 export const TITLE_QUALIFIERS = `
