@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import {
   excludeSessionKey,
   removeStudentMarks,
-} from '../../services/sessions/session-service';
+} from '../../services/sessions/session-record-service';
 import type { Session } from '../../types/entities';
 import {
   removeClass,

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { hasSessionKey } from '../../services/sessions/session-service';
+import { hasSessionKey } from '../../services/sessions/session-record-service';
 import { countAttendanceByStudent } from '../../services/sessions/statistics-service';
 import type { Session, SessionDraft, SessionKey } from '../../types/entities';
 import { groupByKey } from '../../utils/array-utils';

@@ -7,7 +7,7 @@ import type {
   Student,
 } from '../../types/entities';
 import { addDays } from '../../utils/date-utils';
-import { createMarkLookup } from '../sessions/session-service';
+import { createMarkLookup } from '../sessions/session-record-service';
 import {
   countAttendanceByStudent,
   getStudentCounts,

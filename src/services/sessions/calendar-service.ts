@@ -8,7 +8,7 @@ import type {
 import type { Tone } from '../../types/tones';
 import { getMonth } from '../../utils/date-utils';
 import { hasLeftBy, isEnrolled } from '../students/roster-service';
-import { createMarkLookup } from './session-service';
+import { createMarkLookup } from './session-record-service';
 import { getAttendanceTone, sumSessionCounts } from './statistics-service';
 
 export interface CalendarContext {

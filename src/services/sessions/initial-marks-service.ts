@@ -9,7 +9,7 @@ import { getEndOfDay } from '../../utils/date-utils';
 import { isInEnrollmentGap } from '../students/enrollment-service';
 import { hasLeftBy } from '../students/roster-service';
 import type { MarksByStudentId } from './marking-service';
-import { createMarkLookup } from './session-service';
+import { createMarkLookup } from './session-record-service';
 import {
   countAttendanceByStudent,
   getStudentCounts,

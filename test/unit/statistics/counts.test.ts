@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createMarkLookup } from '../../../src/services/sessions/session-service';
+import { createMarkLookup } from '../../../src/services/sessions/session-record-service';
 import { formatPercent } from '../../../src/services/sessions/statistics-format-service';
 import {
   countAttendanceByStudent,
