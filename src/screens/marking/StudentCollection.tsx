@@ -6,6 +6,9 @@ import type { Mark, Student } from '../../types/entities';
 import MarkToggle, { TOGGLE_MARGIN } from './MarkToggle';
 import type { MarkingDay } from './useMarkingDay';
 
+// FlashList's default distance would mount a second screenful of tiles.
+const GRID_DRAW_DISTANCE = 100;
+
 export interface MarkLayoutProps {
   day: MarkingDay;
   /** The students that pass the filter. */
@@ -36,6 +39,7 @@ export default function StudentCollection({
       scrollResetKey={students}
       data={students}
       numColumns={columnCount}
+      drawDistance={columnCount > 1 ? GRID_DRAW_DISTANCE : undefined}
       initialScrollIndex={highlightedIndex > 0 ? highlightedIndex : undefined}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.content}
