@@ -82,3 +82,9 @@ test('every student of a list without a header is listed', () => {
     { seed: 3, numRuns: 400 },
   );
 });
+
+test('does not add a title that sorts before the header', () => {
+  expect(
+    listAddedStudents('Academia Cervantes\nAlumno\nBlanco Ana\nCruz Luis'),
+  ).toEqual(['Blanco Ana', 'Cruz Luis']);
+});

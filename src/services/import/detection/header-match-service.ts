@@ -79,6 +79,10 @@ export function isNameHeader(text: string): boolean {
   return isNameMatch(match) && match.isExact;
 }
 
+export function isKnownHeader(text: string): boolean {
+  return matchHeader(text)?.isExact ?? false;
+}
+
 /** True for "Column1", which Excel gives to a column without a header. */
 export function isGeneratedHeader(text: string): boolean {
   return GENERATED_HEADER.test(text);
@@ -106,9 +110,10 @@ export function matchHeader(text: string): HeaderMatch | null {
     matchPartialText(words);
 
   // "Exam Roll No" and "SIS User ID" keep their kind; "Name (Father)" does not.
-  const isUnconditional =
+  const overridesOtherColumnWords =
     match?.kind === 'roll' || (match?.isExact && !isNameMatch(match));
-  return !isUnconditional && words.some(word => otherColumnWords.has(word))
+  return !overridesOtherColumnWords &&
+    words.some(word => otherColumnWords.has(word))
     ? { kind: 'other', isExact: false }
     : match;
 }

@@ -1,12 +1,12 @@
 import { foldPhrase, hasDigit, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import {
-  countFilledCells,
   getCell,
   getColumnValues,
   getFirstValue,
   isMajority,
 } from '../table-utils';
+import { countDataRowsAbove, startsNameList } from './data-row-service';
 import {
   isNameMatch,
   matchHeader,
@@ -60,16 +60,6 @@ function matchRow(rows: TableRow[], rowIndex: number): HeaderMatch[] {
   });
 }
 
-/** Counts the earlier rows that are too wide for a title and have no label. */
-function countDataRowsAbove(rows: TableRow[], rowIndex: number): number {
-  const cellCount = countFilledCells(rows[rowIndex]);
-  return rows
-    .slice(0, rowIndex)
-    .filter(row => countFilledCells(row) >= cellCount)
-    .map(getFirstValue)
-    .filter(text => !text.includes(':') && !matchHeader(text)).length;
-}
-
 /** Zero for a row that is not a header. */
 function scoreRow(rows: TableRow[], rowIndex: number): number {
   const matches = matchRow(rows, rowIndex);
@@ -85,14 +75,16 @@ function scoreRow(rows: TableRow[], rowIndex: number): number {
   const isConclusive = matches.some(
     match => match.isExact && (hasSecondMatch || isNameMatch(match)),
   );
-  const maxDataRowsAbove = isConclusive ? rows.length - rowIndex + 1 : 0;
+  // Titles that resemble data may be about as many as the rows of the table.
+  const tableRowCount = rows.length - rowIndex;
+  const maxDataRowsAbove = isConclusive ? tableRowCount + 1 : 0;
   if (score === 0 || countDataRowsAbove(rows, rowIndex) > maxDataRowsAbove) {
     return 0;
   }
   return hasSecondMatch ? score + SCORES.secondMatch : score;
 }
 
-/** The first row with the strongest evidence of being a header. */
+/** The first header above a list of names, or else the highest-scoring row. */
 export function findMainRowIndex(rows: TableRow[]): number | null {
   const endIndex = Math.min(rows.length, SEARCH_ROW_COUNT);
   let bestIndex: number | null = null;
@@ -100,6 +92,9 @@ export function findMainRowIndex(rows: TableRow[]): number | null {
   for (let index = 0; index < endIndex && bestScore < MAX_SCORE; index += 1) {
     const score = scoreRow(rows, index);
     if (score > bestScore) {
+      if (startsNameList(rows, index)) {
+        return index;
+      }
       bestIndex = index;
       bestScore = score;
     }

@@ -44,12 +44,12 @@ export const OTHER_COLUMN_WORDS = `
   कक्षा, विद्यालय, मोबाइल, फोन, जन्म, الأب, الأم, ولي, المعلم, المستخدم, الصف,
   الفصل, المدرسة, الهاتف, الجوال`;
 
-/** Headers that are also people's names, so that one alone proves nothing. */
+/** Headers that are also people's names, and so are never an exact match. */
 export const AMBIGUOUS_WORDS = `
   first, last, middle, given, roll, rolle, rola, row, no, mi, sr, sid, nia,
   ra, paterno, materno, vorn, osis, ine, ad, adı, ime, nimi, név, nama, meno,
-  code, player, child, childs, schüler, scholar, stu, stud, nis, nim, طالب,
-  أسماء, أسماء طالب, م, ت`;
+  code, player, child, childs, schüler, scholar, stu, stud, nis, nim, žák,
+  aluna, طالب, أسماء, أسماء طالب, م, ت`;
 
 /** Values that stand for a missing number. */
 export const MISSING_VALUE_WORDS = `

@@ -1,40 +1,39 @@
 import { areArraysEqual } from '../../../utils/array-utils';
 import { validateStudentFields } from '../../validation/field-service';
-import { hasDigit } from '../cell-utils';
-import { isNameHeader, matchHeader } from '../detection/header-match-service';
+import { matchHeader } from '../detection/header-match-service';
 import { splitTable, type TableSections } from '../detection/layout-service';
 import type { Candidate, TableLayout, TableRow } from '../import-types';
 import { getCell } from '../table-utils';
 import { createFieldReader, getDataLossReason } from './field-service';
-import { findLeadingNames } from './leading-row-service';
+import { classifyLeadingRows } from './leading-row-service';
 import {
   getNonStudentReason,
   LABEL_REASON,
   type RunningTotals,
 } from './non-student-service';
+import {
+  findHeaderLikeRows,
+  isRepeatedHeader,
+} from './repeated-header-service';
 import { stackSideBySideLists } from './side-by-side-service';
 
-/** The rows of every list in the table, without repeated titles and headers. */
-function listDataRows(
+/** The rows of every list in the table, without exact copies of a title or header. */
+function listTableRows(
   { leadingRows, headers, dataRows }: TableSections,
   studentRowsAbove: TableRow[],
   layout: TableLayout,
 ): TableRow[] {
-  const headingRows = leadingRows.filter(
+  const titleAndHeaderRows = leadingRows.filter(
     row => !studentRowsAbove.includes(row),
   );
-  // With "First row is header" off, the first row is data whatever its text.
-  const isRepeatedHeading = (row: TableRow, index: number): boolean =>
-    headingRows.some(({ cells }) => areArraysEqual(cells, row.cells)) ||
-    ((layout.hasHeader || index > 0) &&
-      !hasDigit(getCell(row, layout.rollColumn)) &&
-      layout.nameColumns.every(column => isNameHeader(getCell(row, column))));
-
   return stackSideBySideLists(
     [...studentRowsAbove, ...dataRows],
     headers,
     layout,
-  ).filter((row, index) => !isRepeatedHeading(row, index));
+  ).filter(
+    row =>
+      !titleAndHeaderRows.some(({ cells }) => areArraysEqual(cells, row.cells)),
+  );
 }
 
 /** Reads and validates each row that can be a student. */
@@ -43,8 +42,16 @@ export function extractCandidates(
   layout: TableLayout,
 ): Candidate[] {
   const sections = splitTable(rows, layout);
-  const { studentRows, ambiguousRows } = findLeadingNames(sections, layout);
-  const dataRows = listDataRows(sections, studentRows, layout);
+  const { studentRows, ambiguousRows } = classifyLeadingRows(sections, layout);
+  const tableRows = listTableRows(sections, studentRows, layout);
+  const headerLikeRows = findHeaderLikeRows(tableRows, layout);
+  const repeatedHeaders = new Set(
+    headerLikeRows.filter(row =>
+      isRepeatedHeader(row, sections.headers, layout.nameColumns),
+    ),
+  );
+  const dataRows = tableRows.filter(row => !repeatedHeaders.has(row));
+  const flaggedRows = new Set([...ambiguousRows, ...headerLikeRows]);
 
   const kinds = sections.headers.map(header => matchHeader(header)?.kind);
   const roleColumn = kinds.indexOf('role');
@@ -59,7 +66,7 @@ export function extractCandidates(
     const role = getCell(row, roleColumn);
     const serial = getCell(row, serialColumn);
     const validation = validateStudentFields({ name, rollNo });
-    const nonStudentReason = ambiguousRows.includes(row)
+    const nonStudentReason = flaggedRows.has(row)
       ? LABEL_REASON
       : getNonStudentReason({ name, rollNo, role, serial }, totals);
     if (name && !nonStudentReason) {

@@ -1,6 +1,9 @@
 import { compareNaturalOrder } from '../../../utils/text-utils';
 import { isNameLike } from '../cell-utils';
-import { isGroupHeader, matchHeader } from '../detection/header-match-service';
+import {
+  isGroupHeader,
+  isKnownHeader,
+} from '../detection/header-match-service';
 import type { TableSections } from '../detection/layout-service';
 import { isIdentifier } from '../detection/roll-inference-service';
 import { hasOnlyTitleWords, isTitleText } from '../detection/title-service';
@@ -12,15 +15,11 @@ import {
   takeSample,
 } from '../table-utils';
 
-interface LeadingNames {
+interface LeadingRows {
   /** Sorting a whole sheet moves students above its header. */
   studentRows: TableRow[];
   /** Probably titles or a header. They are flagged, so the user can add them. */
   ambiguousRows: TableRow[];
-}
-
-function isKnownHeader(text: string): boolean {
-  return matchHeader(text)?.isExact ?? false;
 }
 
 function isPossibleName(text: string): boolean {
@@ -49,10 +48,10 @@ function resemblesDataRow(
 }
 
 /** Finds the rows before the data that can be students, so that none is lost. */
-export function findLeadingNames(
+export function classifyLeadingRows(
   { leadingRows, headers, dataRows }: TableSections,
   layout: TableLayout,
-): LeadingNames {
+): LeadingRows {
   const hasName = (row: TableRow): boolean =>
     isPossibleName(joinCells(row, layout.nameColumns));
   if (!headers.some(isKnownHeader)) {
@@ -62,8 +61,9 @@ export function findLeadingNames(
   const ambiguousRows = nameRows.filter(row =>
     resemblesDataRow(row, dataRows, layout),
   );
+  // A single cell can be a title that sorts first by chance.
   const isSortedWithHeader =
-    ambiguousRows.length > 0 &&
+    ambiguousRows.flatMap(row => row.cells.filter(Boolean)).length > 1 &&
     layout.nameColumns.some(column =>
       isSortedBy([...leadingRows, ...dataRows], column),
     );
