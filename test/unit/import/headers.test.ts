@@ -90,6 +90,18 @@ test.each(
     Roll,Full name,First name,Last name
     17,,Ana,Ruiz
     12,,Ben,Okoro`,
+    'a mostly empty display name column': `
+    Roll,First name,Last name,Display name
+    17,Ana,Ruiz,
+    12,Ben,Okoro,Benny`,
+    'a qualified whole name beside a first name': `
+    Roll,First name,Name on certificate
+    17,Ana,Ana Ruiz
+    12,Ben,Ben Okoro`,
+    'an unknown column before "Surname" and "Other Names"': `
+    Roll,Dormitory,Surname,Other Names
+    17,Moremi,Ruiz,Ana
+    12,Jaja,Okoro,Ben`,
     'IDs under "Student"': `
     Student,Name
     17,Ana Ruiz
@@ -169,6 +181,22 @@ test.each(
 )('reads %s', (_description, content) => {
   expect(listAddedStudents(content)).toEqual(STUDENTS);
   expect(previewRows(content)).toHaveLength(STUDENTS.length);
+});
+
+test.each([
+  'First Name,Last Name,Sponsor Name',
+  'First Name,Surname,Next of Kin Full Name',
+  'Vorname,Nachname,Name des Erziehungsberechtigten',
+  'Prénom,Nom,Nom et prénom du tuteur',
+  'Имя,Фамилия,ФИО матери',
+])('reads the student and not the adult under "%s"', header => {
+  const content = `ID,${header}\n17,Ana,Ruiz,Luis Ruiz\n12,Ben,Okoro,Ada Okoro`;
+  expect(listAddedStudents(content)).toEqual(STUDENTS);
+});
+
+test('joins numbered first names and surnames', () => {
+  const content = 'APELLIDO1,APELLIDO2,NOMBRE1,NOMBRE2\nRuiz,Soto,Ana,Sol';
+  expect(listAddedStudents(content)).toEqual(['Ana Sol Ruiz Soto']);
 });
 
 test('joins a name of several words under a merged header', () => {

@@ -47,7 +47,11 @@ export function listIndices(columns: Column[]): number[] {
   return columns.map(({ index }) => index);
 }
 
-/** True when the header leaves the content open. "Student" can be above IDs. */
+export function hasExactHeader({ match }: Column): boolean {
+  return match?.isExact ?? false;
+}
+
+/** True for an unknown header, and for a name header: "Student" can be above IDs. */
 export function isInferable({ match }: Column): boolean {
   return !match || isNameMatch(match);
 }

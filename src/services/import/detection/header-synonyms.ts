@@ -29,16 +29,17 @@ export const HEADER_SYNONYMS = {
   firstName: `
     first name, first names, first, name first, given name, given names,
     given, forename, forenames, christian name, prénom, prénoms, prénom 1,
-    vorname, vornamen, vorn, rufname, primer nombre, primeiro nome,
-    nome próprio, voornaam, voornamen, roepnaam, förnamn, fornavn, etunimi,
-    imię, imiona, keresztnév, etunimet, prenume, ad, adı, पहला नाम, प्रथम नाम,
-    الاسم الأول, الاسم الشخصي`,
+    vorname, vornamen, vorn, rufname, primer nombre, 1er nombre, nombre 1,
+    primeiro nome, nome próprio, voornaam, voornamen, roepnaam, förnamn,
+    fornavn, etunimi, imię, imiona, keresztnév, etunimet, prenume, ad, adı,
+    पहला नाम, प्रथम नाम, الاسم الأول, الاسم الشخصي`,
 
   middleName: `
     middle name, middle names, middle, mname, middle initial, mi, other names,
     name middle, deuxième prénom, zweiter vorname, zweitname, segundo nombre,
-    secondo nome, nome do meio, tussenvoegsel, voorvoegsel, mellannamn,
-    mellomnavn, drugie imię, отчество, по батькові, मध्य नाम, الاسم الأوسط`,
+    2º nombre, 2do nombre, nombre 2, secondo nome, nome do meio,
+    tussenvoegsel, voorvoegsel, mellannamn, mellomnavn, drugie imię, отчество,
+    по батькові, मध्य नाम, الاسم الأوسط`,
 
   lastName: `
     last name, last names, last, name last, lname, surname, surnames,

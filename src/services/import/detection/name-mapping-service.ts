@@ -1,10 +1,15 @@
 import { hasDigit, isNameLike, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import { isMajority, listColumns } from '../table-utils';
-import { isInferable, listIndices, type Column } from './column-utils';
+import {
+  hasExactHeader,
+  isInferable,
+  listIndices,
+  type Column,
+} from './column-utils';
 import { isGroupHeader, isNameMatch } from './header-match-service';
 import { inferNameColumns } from './name-inference-service';
-import { findNameColumns } from './name-part-service';
+import { findNameColumnsByHeader } from './name-part-service';
 import { hasStudentWord } from './synonym-service';
 
 /** The first of several lists under headers such as "Boys" and "Girls". */
@@ -29,8 +34,14 @@ function omitRespondentColumns(columns: Column[]): Column[] {
     : columns;
 }
 
-function hasExactHeader({ match }: Column): boolean {
-  return match?.isExact ?? false;
+/** A mostly empty "Display Name" is optional, and the name parts are complete. */
+function omitSparseFullNames(columns: Column[]): Column[] {
+  const partColumn = columns.find(({ match }) => match?.kind === 'firstName');
+  const partCount = partColumn?.values.length ?? 0;
+  return columns.filter(
+    ({ match, values }) =>
+      match?.kind !== 'fullName' || values.length * 2 > partCount,
+  );
 }
 
 function hasNameValues({ values }: Column): boolean {
@@ -40,7 +51,7 @@ function hasNameValues({ values }: Column): boolean {
   );
 }
 
-function hasWholeNames({ match, values }: Column): boolean {
+function hasFullNameValues({ match, values }: Column): boolean {
   return (
     match?.kind === 'name' && match.isExact && !isMajority(values, isSingleWord)
   );
@@ -48,17 +59,16 @@ function hasWholeNames({ match, values }: Column): boolean {
 
 /** The columns that form the name, in first, middle, last order. */
 export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
-  // A "Student" column can hold IDs, and a "Full name" column can be empty.
-  const textColumns = omitRespondentColumns(columns).filter(
-    ({ match, values }) =>
-      match?.kind === 'name'
-        ? isMajority(values, isNameLike)
-        : values.length > 0,
+  // A "Student" column can hold IDs.
+  const textColumns = omitSparseFullNames(
+    omitRespondentColumns(columns),
+  ).filter(({ match, values }) =>
+    match?.kind === 'name' ? isMajority(values, isNameLike) : values.length > 0,
   );
   // Beside a whole name, a partial match such as "Sponsor Surname" is irrelevant.
-  const textNameColumns = findNameColumns(
+  const textNameColumns = findNameColumnsByHeader(
     rows,
-    textColumns.some(hasWholeNames)
+    textColumns.some(hasFullNameValues)
       ? textColumns.filter(hasExactHeader)
       : textColumns,
   );
@@ -69,13 +79,13 @@ export function mapNameColumns(rows: TableRow[], columns: Column[]): number[] {
   if (groupColumn !== undefined) {
     return [groupColumn];
   }
-  // A lone header is a title, and says nothing about the column below it.
+  // A lone header is a title, which does not describe the column below it.
   if (columns.filter(({ header }) => header).length <= 1) {
     return inferNameColumns(rows, listColumns(rows));
   }
   const exactColumns = columns.filter(hasExactHeader);
   if (exactColumns.some(({ match }) => isNameMatch(match))) {
-    return findNameColumns(rows, exactColumns);
+    return findNameColumnsByHeader(rows, exactColumns);
   }
   const inferableColumns = textColumns.filter(
     column =>

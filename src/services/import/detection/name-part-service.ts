@@ -1,7 +1,12 @@
 import { splitWords } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import { getCell, isMajority } from '../table-utils';
-import { findColumn, listIndices, type Column } from './column-utils';
+import {
+  findColumn,
+  hasExactHeader,
+  listIndices,
+  type Column,
+} from './column-utils';
 import { isNamePartColumn } from './name-inference-service';
 
 /** Whether the names in `column` already include those in `partColumn`. */
@@ -53,36 +58,70 @@ function findAdjacentParts(
   );
 }
 
-/** The whole name or its parts, by their headers. Empty without a name header. */
-export function findNameColumns(rows: TableRow[], columns: Column[]): number[] {
-  const fullName = findColumn(columns, 'fullName');
-  if (fullName !== undefined) {
-    return expandMergedHeader(rows, columns, fullName);
+/** Omits a partial match, such as "Carer Name", that lacks the student's first name. */
+function omitOtherPersonColumns(rows: TableRow[], columns: Column[]): Column[] {
+  const exactColumns = columns.filter(hasExactHeader);
+  const firstNameColumn =
+    findColumn(exactColumns, 'firstName') ?? findColumn(exactColumns, 'name');
+  if (firstNameColumn === undefined) {
+    return columns;
   }
-  const name = findColumn(columns, 'name');
-  const firstName = findColumn(columns, 'firstName');
-  const lastName = findColumn(columns, 'lastName');
-  const part = lastName ?? firstName;
-  if (name !== undefined) {
-    if (part === undefined) {
-      return expandMergedHeader(rows, columns, name);
-    }
-    if (includesPart(rows, name, part)) {
-      return [name];
-    }
-  }
+  const isOtherPersonColumn = ({ index, match }: Column): boolean =>
+    (match?.kind === 'name' || match?.kind === 'fullName') &&
+    !match.isExact &&
+    !includesPart(rows, index, firstNameColumn);
+  return columns.filter(column => !isOtherPersonColumn(column));
+}
 
-  const [previousPart, nextPart] =
-    part === undefined ? [] : findAdjacentParts(rows, columns, part);
+/** A missing first or last name is under "Name", or else beside `partColumn`. */
+function listPartColumns(
+  rows: TableRow[],
+  columns: Column[],
+  partColumn: number | undefined,
+): number[] {
+  const nameColumn = findColumn(columns, 'name');
+  const middleNameColumn = findColumn(columns, 'middleName');
+  const [previousColumn, nextColumn] =
+    partColumn === undefined
+      ? []
+      : findAdjacentParts(rows, columns, partColumn);
+  // "Surname" and "Other Names" are complete without the column before them.
+  const adjacentColumn =
+    middleNameColumn === undefined
+      ? (previousColumn ?? nextColumn)
+      : nextColumn;
   return [
-    firstName ??
-      name ??
+    findColumn(columns, 'firstName') ??
+      nameColumn ??
       findColumn(columns, 'shortName') ??
-      previousPart ??
-      nextPart,
-    findColumn(columns, 'middleName'),
-    // A list can have first names alone, so the column after them proves nothing.
-    lastName ?? name ?? previousPart,
+      adjacentColumn,
+    middleNameColumn,
+    // A list can have first names alone, so the next column is not used.
+    findColumn(columns, 'lastName') ?? nameColumn ?? previousColumn,
     findColumn(columns, 'secondLastName'),
   ].filter(column => column !== undefined);
+}
+
+/** The whole name or its parts. Empty without a name header. */
+export function findNameColumnsByHeader(
+  rows: TableRow[],
+  allColumns: Column[],
+): number[] {
+  const columns = omitOtherPersonColumns(rows, allColumns);
+  const fullNameColumn = findColumn(columns, 'fullName');
+  if (fullNameColumn !== undefined) {
+    return expandMergedHeader(rows, columns, fullNameColumn);
+  }
+  const nameColumn = findColumn(columns, 'name');
+  const partColumn =
+    findColumn(columns, 'lastName') ?? findColumn(columns, 'firstName');
+  if (nameColumn !== undefined) {
+    if (partColumn === undefined) {
+      return expandMergedHeader(rows, columns, nameColumn);
+    }
+    if (includesPart(rows, nameColumn, partColumn)) {
+      return [nameColumn];
+    }
+  }
+  return listPartColumns(rows, columns, partColumn);
 }
