@@ -25,7 +25,10 @@ export function countFilledCells(row: TableRow): number {
 }
 
 /** The non-empty cells of `column`. */
-export function getColumnValues(rows: TableRow[], column: number): string[] {
+export function getColumnValues(
+  rows: TableRow[],
+  column: number | null,
+): string[] {
   return rows.map(row => getCell(row, column)).filter(Boolean);
 }
 

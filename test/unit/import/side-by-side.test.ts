@@ -28,6 +28,8 @@ test('does not join the first names of two lists', () => {
 test.each([
   'No,Boys,No,Girls',
   'Roll No.,Boys,ROLL NO,Girls',
+  'Roll,Name of Boys,Roll,Name of Girls',
+  "No,Boys' Names,No,Girls' Names",
   ',Boys,,Girls',
   'Boys,,Girls,',
 ])('reads two numbered lists under "%s"', header => {
@@ -41,6 +43,18 @@ test.each([
     'Ana Ruiz #1',
     'Cara Lund #2',
     'Eva Novak #3',
+  ]);
+});
+
+test('reads a second list with other headers when its numbering continues', () => {
+  const content = `Roll No,Student Name,,Roll,Name
+    1,Ben Okoro,,3,Ana Ruiz
+    2,Dev Shah,,4,Cara Lund`;
+  expect(listAddedStudents(content)).toEqual([
+    'Ben Okoro #1',
+    'Dev Shah #2',
+    'Ana Ruiz #3',
+    'Cara Lund #4',
   ]);
 });
 

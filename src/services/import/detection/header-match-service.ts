@@ -40,8 +40,8 @@ const BRACKETED_WORD = /\((\S+)\)/g;
 
 const ambiguousWords = new Set(parsePhrases(AMBIGUOUS_WORDS));
 const otherColumnWords = new Set(parsePhrases(OTHER_COLUMN_WORDS));
-const groupHeaderPattern = new RegExp(
-  `^(${createAlternation(GROUP_HEADERS)}|${createAlternation(NUMBERED_GROUP_WORDS)} (\\d+|.))$`,
+const groupPattern = new RegExp(
+  `(^| )(${createAlternation(GROUP_HEADERS)}|${createAlternation(NUMBERED_GROUP_WORDS)} (\\d+|.))( |$)`,
 );
 
 /** Matches the longest synonym within `words`. */
@@ -90,7 +90,13 @@ export function isGeneratedHeader(text: string): boolean {
 
 /** True for "Girls" and "Group 2". */
 export function isGroupHeader(text: string): boolean {
-  return groupHeaderPattern.test(foldPhrase(text));
+  const phrase = foldPhrase(text);
+  return phrase.match(groupPattern)?.[0] === phrase;
+}
+
+/** Equal for "Name of Boys" and "NAME OF GIRLS". */
+export function foldHeaderWithoutGroup(text: string): string {
+  return foldPhrase(text).replace(groupPattern, ' ');
 }
 
 /** Classifies `text` as a column header. Null when it is not a known one. */

@@ -1,5 +1,5 @@
-import { foldPhrase, isNameLike } from '../cell-utils';
-import { isGroupHeader } from '../detection/header-match-service';
+import { isNameLike } from '../cell-utils';
+import { foldHeaderWithoutGroup } from '../detection/header-match-service';
 import type { ColumnMapping, TableRow } from '../import-types';
 import {
   getColumnValues,
@@ -11,10 +11,7 @@ import {
 
 /** True for "Roll No." and "ROLL NO", and for "Boys" and "Girls". */
 function areHeadersEquivalent(first = '', second = ''): boolean {
-  return (
-    foldPhrase(first) === foldPhrase(second) ||
-    (isGroupHeader(first) && isGroupHeader(second))
-  );
+  return foldHeaderWithoutGroup(first) === foldHeaderWithoutGroup(second);
 }
 
 /** Moves each list in further columns below the first list. */
@@ -28,6 +25,7 @@ export function stackSideBySideLists(
   }
   const columns =
     rollColumn === null ? nameColumns : [...nameColumns, rollColumn];
+  const nextNumber = Number(getColumnValues(rows, rollColumn).at(-1)) + 1;
 
   function hasNames(offset: number): boolean {
     const values = getColumnValues(takeSample(rows), nameColumns[0] + offset);
@@ -47,18 +45,20 @@ export function stackSideBySideLists(
     if (rollColumn === null) {
       return false;
     }
-    const numbers = getColumnValues(rows, rollColumn + offset).map(Number);
-    const nextNumber = Number(getColumnValues(rows, rollColumn).at(-1)) + 1;
+    const numbers = getColumnValues(takeSample(rows), rollColumn + offset).map(
+      Number,
+    );
     return (
       numbers.length > 1 &&
       numbers.every((number, index) => number === nextNumber + index)
     );
   }
 
-  const isListOffset =
-    headers.length > 0 ? hasRepeatedHeaders : hasContinuedNumbering;
   const offsets = listColumns(rows).filter(
-    offset => offset > 0 && isListOffset(offset) && hasNames(offset),
+    offset =>
+      offset > 0 &&
+      (hasRepeatedHeaders(offset) || hasContinuedNumbering(offset)) &&
+      hasNames(offset),
   );
   if (offsets.length === 0) {
     return rows;
