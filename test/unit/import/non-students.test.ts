@@ -13,6 +13,8 @@ test.each([
   'P = Present',
   '© 2027 Edusoft',
   "Teacher's Signature",
+  "Teacher's Initials",
+  'New admissions',
   'Signature ________',
   'Class Teacher Mrs Hale',
   'Principal',
@@ -25,6 +27,8 @@ test.each([
   'Test Student',
   '-----',
   '* Students in bold have not paid',
+  'Fees not paid',
+  'EVERYONE MUST BRING A CALCULATOR',
   'Moyenne de la classe',
   'Anzahl der Schüler',
   'Total de alumnos',
@@ -68,6 +72,8 @@ test.each([
   'Des Male',
   'Media Karimi',
   'Ana da Ponte',
+  'Jon Are Olsen',
+  'IDA FROM HANSEN',
   'Test Student 4',
 ])('keeps the name "%s"', name => {
   expect(listAddedStudents(`Name\nAna Ruiz\n${name}`)).toEqual([
@@ -112,7 +118,7 @@ test.each([
   expect(row.reason).toBe(`Not a student (${role})`);
 });
 
-test.each(['Learner', 'Monitor', 'Student assistant', ''])(
+test.each(['Learner', 'Monitor', 'Assistant Monitor', 'Student assistant', ''])(
   'keeps the role "%s"',
   role => {
     expect(listAddedStudents(`Name,Role\nAna Ruiz,${role}`)).toEqual([

@@ -20,29 +20,32 @@ export const NON_STUDENT_ROLES = `
 /** Roles that are also names, and so count in a role column only. */
 export const AMBIGUOUS_ROLES = 'ta, guest, owner';
 
+/** These make any role a student's: "Student assistant", "Assistant Monitor". */
+export const STUDENT_ROLES = 'student, monitor, prefect, captain';
+
 /** A label when the cell has only these words, LABEL_QUALIFIERS and numbers. */
 export const LABEL_WORDS = `
   total, totals, subtotal, count, average, averages, avg, median, maximum,
   minimum, highest, lowest, percentage, summary, strength, points, marks,
   score, date, present, absent, absentees, attendance, boys, girls, male,
   female, students, pupils, sign, signed, remarks, note, notes, weight,
-  posting, continued, combined, jumlah, yhteensä, celkem, összesen, σύνολο,
-  effectif, moyenne, garçons, filles, élèves, summe, gesamt, insgesamt,
-  anzahl, durchschnitt, kursdurchschnitt, klassendurchschnitt, mittelwert,
-  punkte, datum, jungen, mädchen, promedio, media, puntos, hombres, mujeres,
-  fecha, alumnos, estudiantes, totale, alunni, punti, maschi, femmine, data,
-  pontos, alunos, totaal, aantal, gemiddelde, punten, totalt, razem, średnia,
-  punkty, toplam, итого, всего, дата, балл, баллы, कुल, योग, दिनांक, तारीख,
-  अंक, औसत, उपस्थित, अनुपस्थित, المجموع, مجموع, الإجمالي, إجمالي, العدد, عدد,
-  التاريخ, النقاط, متوسط, المتوسط`;
+  posting, admissions, continued, combined, jumlah, yhteensä, celkem,
+  összesen, σύνολο, effectif, moyenne, garçons, filles, élèves, summe, gesamt,
+  insgesamt, anzahl, durchschnitt, kursdurchschnitt, klassendurchschnitt,
+  mittelwert, punkte, datum, jungen, mädchen, promedio, media, puntos,
+  hombres, mujeres, fecha, alumnos, estudiantes, totale, alunni, punti,
+  maschi, femmine, data, pontos, alunos, totaal, aantal, gemiddelde, punten,
+  totalt, razem, średnia, punkty, toplam, итого, всего, дата, балл, баллы,
+  कुल, योग, दिनांक, तारीख, अंक, औसत, उपस्थित, अनुपस्थित, المجموع, مجموع,
+  الإجمالي, إجمالي, العدد, عدد, التاريخ, النقاط, متوسط, المتوسط`;
 
 export const LABEL_QUALIFIERS = `
   no, number, grand, sub, overall, daily, class, section, subject, form,
   course, student, roll, enrolled, records, rows, possible, max, min, due,
-  manual, head, vice, général, generale, classe, nombre, possibles, mögliche,
-  schüler, clase, posibles, corso, turma, possíveis, leerlingen, klasy,
-  средний, классный, छात्र, विद्यार्थी, संख्या, कक्षा, الطلاب, الطالبات, الصف,
-  الفصل, المادة, المدرسة, الكلي`;
+  manual, head, vice, new, late, name, initials, général, generale, classe,
+  nombre, possibles, mögliche, schüler, clase, posibles, corso, turma,
+  possíveis, leerlingen, klasy, средний, классный, छात्र, विद्यार्थी, संख्या,
+  कक्षा, الطلاب, الطالبات, الصف, الفصل, المادة, المدرسة, الكلي`;
 
 /** Ignored, except as the first word, where they are initials or given names. */
 export const LABEL_CONNECTORS = `

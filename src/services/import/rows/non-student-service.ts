@@ -21,6 +21,7 @@ import {
   LABEL_WORDS,
   NON_STUDENT_ROLES,
   SENTENCE_WORDS,
+  STUDENT_ROLES,
 } from './non-student-labels';
 
 export const LABEL_REASON = 'Not a student';
@@ -39,11 +40,13 @@ export interface RunningTotals {
 
 // As in "Total: 30", "P = Present" and a report's copyright line.
 const LABEL_PUNCTUATION = /:( |$)|[=©]|^www\.|^https?:/;
+const MAX_NAME_WORD_COUNT = 4;
 
 const missingValueWords = new Set(parsePhrases(MISSING_VALUE_WORDS));
 const roleWords = new Set(
   parsePhrases(`${NON_STUDENT_ROLES},${AMBIGUOUS_ROLES}`),
 );
+const studentRoleWords = new Set(parsePhrases(STUDENT_ROLES));
 const labelWords = new Set(parsePhrases(`${NON_STUDENT_ROLES},${LABEL_WORDS}`));
 const labelQualifiers = new Set(parsePhrases(LABEL_QUALIFIERS));
 const labelConnectors = new Set(parsePhrases(LABEL_CONNECTORS));
@@ -53,10 +56,17 @@ const labelPattern = new RegExp(
     `^${createAlternation(LABEL_PREFIXES)}( |$)`,
     ` ${createAlternation(LABEL_SUFFIXES)}$`,
     `^${createAlternation(HEADING_WORDS)} (\\d|([ivx]+|.)( .)?$)`,
-    ` ${createAlternation(SENTENCE_WORDS)} `,
     '^page \\d',
   ].join('|'),
 );
+const sentencePattern = new RegExp(` ${createAlternation(SENTENCE_WORDS)} `);
+
+/** Case-sensitive for a text that is short enough for a name: "Jon Are Olsen". */
+function isSentence(text: string, wordCount: number): boolean {
+  return sentencePattern.test(
+    wordCount > MAX_NAME_WORD_COUNT ? text.toLowerCase() : text,
+  );
+}
 
 function isLabel(text: string): boolean {
   const words = splitWords(text);
@@ -72,6 +82,7 @@ function isLabel(text: string): boolean {
   return (
     hasOnlyLabelWords ||
     LABEL_PUNCTUATION.test(text) ||
+    isSentence(text, words.length) ||
     labelPattern.test(words.join(' '))
   );
 }
@@ -125,6 +136,7 @@ export function getNonStudentReason(
   }
   const words = role ? splitWords(role.replace(/enrollment$/i, '')) : [];
   const hasOtherRole =
-    words.some(word => roleWords.has(word)) && !words.includes('student');
+    words.some(word => roleWords.has(word)) &&
+    !words.some(word => studentRoleWords.has(word));
   return hasOtherRole ? `${LABEL_REASON} (${role})` : null;
 }
