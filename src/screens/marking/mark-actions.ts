@@ -31,10 +31,16 @@ function setMarksWithUndo(
   }
 }
 
-export function applyTap({ marksStore }: MarkingDay, student: Student): void {
+export function applyTap(
+  { marksStore, sessionKey: { date } }: MarkingDay,
+  student: Student,
+): void {
   // An earlier Undo would also revert this tap.
   hideActionToast();
-  marksStore.setMarks(togglePresent(marksStore.getMarks(), student.id));
+  const { initialMarks } = marksStore;
+  marksStore.setMarks(
+    togglePresent(marksStore.getMarks(), student, { date, initialMarks }),
+  );
 }
 
 export function applyLongPress(
@@ -46,8 +52,16 @@ export function applyLongPress(
   setMarksWithUndo(marksStore, marks, `${label}: ${student.name}`);
 }
 
-export function applyAllPresent({ marksStore, isSaved }: MarkingDay): void {
-  const marks = markAllPresent(marksStore.getMarks(), isSaved);
+export function applyAllPresent({
+  marksStore,
+  students,
+  isSaved,
+  sessionKey: { date },
+}: MarkingDay): void {
+  const marks = markAllPresent(marksStore.getMarks(), students, {
+    date,
+    isSaved,
+  });
   setMarksWithUndo(marksStore, marks, 'Marked all present');
 }
 

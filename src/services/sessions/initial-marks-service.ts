@@ -52,9 +52,9 @@ function createNewSessionMarks(context: MarkingContext): MarksByStudentId {
   const marks = new Map<string, Mark>();
   for (const student of context.roster) {
     if (!hasLeftBy(student, context.date)) {
-      const isExempt =
+      const isNotCounted =
         lateJoiners.has(student) || isInEnrollmentGap(student, context.date);
-      marks.set(student.id, isExempt ? 'notCounted' : 'absent');
+      marks.set(student.id, isNotCounted ? 'notCounted' : 'absent');
     }
   }
   return marks;

@@ -1,9 +1,14 @@
 import type {
   AttendanceCounts,
+  LocalDate,
   Mark,
   Session,
   Student,
 } from '../../types/entities';
+import {
+  isInEnrollmentGap,
+  isOutsideEnrollment,
+} from '../students/enrollment-service';
 
 /** One entry for each student that the marking screen lists. */
 export type MarksByStudentId = ReadonlyMap<Student['id'], Mark>;
@@ -20,12 +25,19 @@ function mapMarks(
   );
 }
 
+/** Reverting a tap adds no absence on a day outside the student's enrollment. */
 export function togglePresent(
   marks: MarksByStudentId,
-  studentId: string,
+  student: Student,
+  { date, initialMarks }: { date: LocalDate; initialMarks: MarksByStudentId },
 ): MarksByStudentId {
-  const isPresent = marks.get(studentId) === 'present';
-  return new Map(marks).set(studentId, isPresent ? 'absent' : 'present');
+  if (marks.get(student.id) !== 'present') {
+    return new Map(marks).set(student.id, 'present');
+  }
+  const isNotCounted =
+    initialMarks.get(student.id) === 'notCounted' &&
+    isOutsideEnrollment(student, date);
+  return new Map(marks).set(student.id, isNotCounted ? 'notCounted' : 'absent');
 }
 
 export function toggleCounted(
@@ -36,12 +48,21 @@ export function toggleCounted(
   return new Map(marks).set(studentId, isCounted ? 'notCounted' : 'absent');
 }
 
+/** Keeps `notCounted` in a saved session, and in a student's enrollment gap. */
 export function markAllPresent(
   marks: MarksByStudentId,
-  isSavedSession: boolean,
+  students: readonly Student[],
+  { date, isSaved }: { date: LocalDate; isSaved: boolean },
 ): MarksByStudentId {
-  return mapMarks(marks, mark =>
-    isSavedSession && mark === 'notCounted' ? mark : 'present',
+  const idsInGap = new Set(
+    students
+      .filter(student => isInEnrollmentGap(student, date))
+      .map(({ id }) => id),
+  );
+  return mapMarks(marks, (mark, studentId) =>
+    mark === 'notCounted' && (isSaved || idsInGap.has(studentId))
+      ? mark
+      : 'present',
   );
 }
 

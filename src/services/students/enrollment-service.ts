@@ -1,5 +1,5 @@
 import type { LocalDate, Student } from '../../types/entities';
-import { addDays, isDateInRange } from '../../utils/date-utils';
+import { addDays, getEndOfDay, isDateInRange } from '../../utils/date-utils';
 
 /** Keeps the date of a student who has already left. */
 export function withdrawStudent(student: Student, today: LocalDate): Student {
@@ -26,4 +26,15 @@ export function isInEnrollmentGap(
   date: LocalDate,
 ): boolean {
   return enrollmentGaps.some(gap => isDateInRange(date, gap));
+}
+
+/** Whether `date` is before the student was added, or in an enrollment gap. */
+export function isOutsideEnrollment(
+  student: Student,
+  date: LocalDate,
+): boolean {
+  return (
+    Date.parse(student.createdAt) > getEndOfDay(date).getTime() ||
+    isInEnrollmentGap(student, date)
+  );
 }

@@ -6,12 +6,20 @@ import {
   toggleCounted,
   togglePresent,
 } from '../../../src/services/sessions/marking-service';
+import {
+  buildStudent,
+  buildTimestamp,
+  TODAY,
+  YESTERDAY,
+} from '../../support/builders';
 
 const MIXED_MARKS = new Map([
   ['Asha', 'present'],
   ['Ben', 'absent'],
   ['Chen', 'notCounted'],
 ]);
+
+const STUDENTS = [...MIXED_MARKS.keys()].map(name => buildStudent(name));
 
 const buildMarks = mark => new Map([['Asha', mark]]);
 
@@ -20,8 +28,17 @@ test.each([
   ['present', 'absent'],
   ['notCounted', 'present'],
 ])('togglePresent changes %s to %s', (mark, expectedMark) => {
-  expect(togglePresent(buildMarks(mark), 'Asha')).toEqual(
-    buildMarks(expectedMark),
+  const initialMarks = buildMarks(mark);
+  expect(
+    togglePresent(initialMarks, STUDENTS[0], { date: TODAY, initialMarks }),
+  ).toEqual(buildMarks(expectedMark));
+});
+
+test('togglePresent gives absent on a counted day before the student was added', () => {
+  const student = buildStudent('Asha', { createdAt: buildTimestamp(TODAY) });
+  const day = { date: YESTERDAY, initialMarks: buildMarks('absent') };
+  expect(togglePresent(buildMarks('present'), student, day)).toEqual(
+    buildMarks('absent'),
   );
 });
 
@@ -36,7 +53,8 @@ test.each([
 });
 
 test('markAllPresent marks everyone in a new session', () => {
-  expect([...markAllPresent(MIXED_MARKS, false).values()]).toEqual([
+  const day = { date: TODAY, isSaved: false };
+  expect([...markAllPresent(MIXED_MARKS, STUDENTS, day).values()]).toEqual([
     'present',
     'present',
     'present',
@@ -44,7 +62,8 @@ test('markAllPresent marks everyone in a new session', () => {
 });
 
 test('markAllPresent skips students who are not counted in a saved session', () => {
-  expect([...markAllPresent(MIXED_MARKS, true).values()]).toEqual([
+  const day = { date: TODAY, isSaved: true };
+  expect([...markAllPresent(MIXED_MARKS, STUDENTS, day).values()]).toEqual([
     'present',
     'present',
     'notCounted',
@@ -52,7 +71,7 @@ test('markAllPresent skips students who are not counted in a saved session', () 
 });
 
 test('clearMarks adds no absence for a student who started as not counted', () => {
-  const allPresent = markAllPresent(MIXED_MARKS, false);
+  const allPresent = new Map(STUDENTS.map(({ id }) => [id, 'present']));
   expect([...clearMarks(allPresent, MIXED_MARKS).values()]).toEqual([
     'absent',
     'absent',

@@ -27,23 +27,30 @@ import { launchStore } from './store-fixture';
 async function markDate({ store, model }, date, step) {
   const state = store.getState();
   const key = { classId: CLASS_ID, date };
+  const roster = selectRoster(state, CLASS_ID);
   const initialMarks = createInitialMarks({
-    roster: selectRoster(state, CLASS_ID),
+    roster,
     sessions: selectClassSessions(state, CLASS_ID),
     date,
     today: getToday(),
   });
 
+  const day = {
+    date,
+    initialMarks,
+    isSaved: Boolean(selectSession(state, key)),
+  };
   let marks = initialMarks;
   model.listStudents(date).forEach(({ id }, index) => {
-    if (step.gestures[index] === 'tap') {
-      marks = togglePresent(marks, id, initialMarks);
-    } else if (step.gestures[index] === 'longPress') {
-      marks = toggleCounted(marks, id);
+    for (const gesture of step.gestures[index] ?? []) {
+      marks =
+        gesture === 'tap'
+          ? togglePresent(marks, selectStudentById(state, id), day)
+          : toggleCounted(marks, id);
     }
   });
   if (step.pressesAllPresent) {
-    marks = markAllPresent(marks, Boolean(selectSession(state, key)));
+    marks = markAllPresent(marks, roster, day);
   }
   await store.dispatch(saveSession({ ...key, ...getSessionIds(marks) }));
   model.markDate(date, step);
@@ -120,7 +127,9 @@ const stepArbitrary = fc.record({
     })),
   ),
   index: fc.nat(99),
-  gestures: fc.array(fc.constantFrom('none', 'tap', 'longPress')),
+  gestures: fc.array(
+    fc.array(fc.constantFrom('tap', 'longPress'), { maxLength: 2 }),
+  ),
   pressesAllPresent: fc.boolean(),
 });
 

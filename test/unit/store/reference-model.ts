@@ -1,3 +1,7 @@
+function isInGap({ gaps }, date) {
+  return gaps.some(([start, end]) => start <= date && date < end);
+}
+
 /**
  * The attendance rules of one class, written without any code from src/.
  * Each student holds their own marks: 'present' or 'absent' by date.
@@ -60,10 +64,7 @@ export class ReferenceModel {
     }
     const isLateJoiner =
       student.joinDate > date && student.marks.size < markedDates.length;
-    const isInGap = student.gaps.some(
-      ([start, end]) => start <= date && date < end,
-    );
-    return isLateJoiner || isInGap ? 'notCounted' : 'absent';
+    return isLateJoiner || isInGap(student, date) ? 'notCounted' : 'absent';
   }
 
   /** Applies `gestures[index]` to each listed student, then All present if chosen. */
@@ -71,13 +72,20 @@ export class ReferenceModel {
     const markedDates = this.listMarkedDates();
     this.listStudents(date).forEach((student, index) => {
       let mark = this.getInitialMark(student, date, markedDates);
-      if (gestures[index] === 'tap') {
-        mark = mark === 'present' ? 'absent' : 'present';
-      } else if (gestures[index] === 'longPress') {
-        mark = mark === 'notCounted' ? 'absent' : 'notCounted';
+      const isEnrolled = student.joinDate <= date && !isInGap(student, date);
+      const uncheckedMark =
+        mark === 'notCounted' && !isEnrolled ? mark : 'absent';
+      for (const gesture of gestures[index] ?? []) {
+        if (gesture === 'tap') {
+          mark = mark === 'present' ? uncheckedMark : 'present';
+        } else {
+          mark = mark === 'notCounted' ? 'absent' : 'notCounted';
+        }
       }
-      const isExempt = mark === 'notCounted' && markedDates.includes(date);
-      if (pressesAllPresent && !isExempt) {
+      const isSkipped =
+        mark === 'notCounted' &&
+        (markedDates.includes(date) || isInGap(student, date));
+      if (pressesAllPresent && !isSkipped) {
         mark = 'present';
       }
 
