@@ -15,5 +15,8 @@ export const DISABLED_OPACITY = 0.35;
 /** The font scale limit for text that can neither wrap nor scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 
-/** How long touches are ignored when a screen or modal opens or closes. */
-export const DOUBLE_TAP_TIMEOUT_MS = 200;
+/** How long touches are ignored when the screen changes or a modal opens. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/** How long a closing modal stays mounted. Its action is delayed as long. */
+export const MODAL_CLOSE_DELAY_MS = 200;

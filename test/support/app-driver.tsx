@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createAppStore, overwriteStorage } from '../../src/redux';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/themes';
+import { MODAL_CLOSE_DELAY_MS } from '../../src/themes';
 import { createFakeAdapters } from '../fakes/fake-adapters';
 import { fakeAppState, fakeBackHandler } from '../fakes/fake-system-events';
 
@@ -52,7 +52,7 @@ export function pressButton(name) {
 /** Stops once the modal has closed, before its action's asynchronous work runs. */
 export function startModalAction(name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  act(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS));
+  act(() => jest.advanceTimersByTime(MODAL_CLOSE_DELAY_MS));
 }
 
 export async function longPressControl(role, name) {

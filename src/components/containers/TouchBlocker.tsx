@@ -14,7 +14,10 @@ export default function TouchBlocker(): JSX.Element | null {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return isActive ? (
-    <View collapsable={false} style={StyleSheet.absoluteFill} />
-  ) : null;
+  return isActive ? <View style={styles.blocker} /> : null;
 }
+
+const styles = StyleSheet.create({
+  // On Android, gesture-handler passes touches through a view with no background.
+  blocker: { position: 'absolute', inset: 0, backgroundColor: '#80808001' },
+});

@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../../themes';
+import { MODAL_CLOSE_DELAY_MS } from '../../themes';
 import TouchBlocker from '../containers/TouchBlocker';
 import ModalPanel, { type ModalPlacement } from './ModalPanel';
 
@@ -58,7 +58,7 @@ export default function BaseModal({
     if (!closeRequest) {
       return;
     }
-    const timeoutId = setTimeout(() => hideModal(), DOUBLE_TAP_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => hideModal(), MODAL_CLOSE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [closeRequest]);
 
