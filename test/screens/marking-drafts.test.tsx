@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  longPressControl,
   openClass,
   pressButton,
+  pressControl,
   readStoredState,
   restartApp,
   setAppState,
@@ -42,6 +44,15 @@ beforeEach(async () => {
 
 test('the class card names the date of the draft', () => {
   expect(screen.getByText('Unsaved marks for yesterday')).toBeOnTheScreen();
+});
+
+test('the card of an archived class does not mention the draft', async () => {
+  await longPressControl('button', /^Physics 11B ·/);
+  await pressButton('Archive');
+  await pressControl('radio', 'Archived');
+  expect(
+    screen.getByRole('button', { name: /^Physics 11B ·/ }),
+  ).not.toHaveTextContent(/Unsaved marks/);
 });
 
 test('Continue restores the marks', async () => {

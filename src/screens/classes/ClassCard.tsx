@@ -32,7 +32,7 @@ function ClassCard({
   today,
   onOpenMenu,
 }: ClassCardProps): JSX.Element {
-  const { id: classId, name, note } = classGroup;
+  const { id: classId, name, note, archived } = classGroup;
   const navigation = useNavigation();
   const studentCount = useStoreSelector(state =>
     selectEnrolledCount(state, classId),
@@ -43,8 +43,8 @@ function ClassCard({
   const todaySession = useStoreSelector(state =>
     selectSession(state, { classId, date: today }),
   );
-  const draftDate = useStoreSelector(
-    state => selectLatestDraft(state, classId)?.date,
+  const draftDate = useStoreSelector(state =>
+    archived ? undefined : selectLatestDraft(state, classId)?.date,
   );
   const countText = formatCount(studentCount, 'student');
   const statusText = formatMarkingStatus(lastDate, draftDate, today);
