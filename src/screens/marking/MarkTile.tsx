@@ -37,7 +37,7 @@ interface MarkTileProps {
 
 export default function MarkTile({
   studentId,
-  label: { shortRollNumber, nameLines },
+  label: { shortRollNumber, lines },
   mark,
 }: MarkTileProps): JSX.Element {
   const palette = usePalette();
@@ -64,7 +64,7 @@ export default function MarkTile({
           </ThemedText>
         )}
       </View>
-      {nameLines.map((line, index) => (
+      {lines.map((line, index) => (
         <ThemedText
           key={index}
           variant="footnote"

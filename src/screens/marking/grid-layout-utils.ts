@@ -1,5 +1,5 @@
 import {
-  TYPICAL_LABEL_FRACTION,
+  getTypicalSize,
   type TileLabel,
 } from '../../services/students/tile-label-service';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '../../themes';
@@ -29,10 +29,8 @@ export function calculateColumnCount(
       ? nameOnlyWidth
       : ROLL_MARGIN_WIDTH + shortRollNumber.length * ROLL_CHARACTER_WIDTH,
   );
-  labelWidths.sort((first, second) => first - second);
-  const typicalWidth =
-    labelWidths[Math.ceil(labels.length * TYPICAL_LABEL_FRACTION) - 1];
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, typicalWidth) * fontScale;
+  const columnWidth =
+    Math.max(MIN_COLUMN_WIDTH, getTypicalSize(labelWidths)) * fontScale;
   const contentWidth =
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_GUTTER;
   const columnCount = Math.floor(contentWidth / columnWidth);

@@ -1,8 +1,7 @@
 import type { Student } from '../../types/entities';
 
-/** The fraction of a class that determines the prefix and the tile width. */
-export const TYPICAL_LABEL_FRACTION = 0.85;
-
+const COMMON_PREFIX_FRACTION = 0.85;
+const TYPICAL_SIZE_PERCENTILE = 0.85;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_SUFFIX_LENGTH = 3;
 const INITIALS_PATTERN = /^(\p{Lu}\.)*\p{Lu}\.?$/u;
@@ -13,7 +12,16 @@ const WORD_PATTERN = /(?:(?:عبد|أبو|ابو) )?\S+/g;
 export interface TileLabel {
   /** The roll number without the common prefix of the class. */
   shortRollNumber: string | null;
-  nameLines: string[];
+  /** The small text. It includes a roll number that is too long for the heading. */
+  lines: string[];
+}
+
+/** The label size that tiles are laid out for, so that an outlier does not widen them. */
+export function getTypicalSize(sizes: number[]): number {
+  const sortedSizes = [...sizes].sort((first, second) => first - second);
+  return (
+    sortedSizes[Math.ceil(sizes.length * TYPICAL_SIZE_PERCENTILE) - 1] ?? 0
+  );
 }
 
 function canRemovePrefix(rollNo: string, prefix: string): boolean {
@@ -37,7 +45,7 @@ function findCommonPrefix(rollNumbers: string[]): string {
     const matchCount = rollNumbers.filter(rollNo =>
       canRemovePrefix(rollNo, prefix),
     ).length;
-    if (matchCount >= rollNumbers.length * TYPICAL_LABEL_FRACTION) {
+    if (matchCount >= rollNumbers.length * COMMON_PREFIX_FRACTION) {
       return prefix;
     }
   }
@@ -58,16 +66,23 @@ function splitNameLines(name: string): string[] {
 export function createTileLabels(
   students: readonly Student[],
 ): Map<Student['id'], TileLabel> {
-  const prefix = findCommonPrefix(
-    students.flatMap(({ rollNo }) => rollNo || []),
+  const rollNumbers = students.flatMap(({ rollNo }) => rollNo || []);
+  const prefix = findCommonPrefix(rollNumbers);
+  const maxHeadingLength = Math.max(
+    MIN_SUFFIX_LENGTH,
+    getTypicalSize(
+      rollNumbers.map(rollNo => removePrefix(rollNo, prefix).length),
+    ),
   );
-  return new Map(
-    students.map(({ id, name, rollNo }) => [
-      id,
-      {
-        shortRollNumber: rollNo ? removePrefix(rollNo, prefix) : null,
-        nameLines: rollNo ? [getFirstName(name)] : splitNameLines(name),
-      },
-    ]),
-  );
+
+  function createLabel({ name, rollNo }: Student): TileLabel {
+    if (!rollNo) {
+      return { shortRollNumber: null, lines: splitNameLines(name) };
+    }
+    const shortRollNumber = removePrefix(rollNo, prefix);
+    return shortRollNumber.length > maxHeadingLength
+      ? { shortRollNumber: null, lines: [shortRollNumber, getFirstName(name)] }
+      : { shortRollNumber, lines: [getFirstName(name)] };
+  }
+  return new Map(students.map(student => [student.id, createLabel(student)]));
 }

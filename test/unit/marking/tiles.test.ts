@@ -16,7 +16,9 @@ function labelRollNumbers(rollNumbers) {
 }
 
 function shortenRollNumbers(rollNumbers) {
-  return labelRollNumbers(rollNumbers).map(label => label.shortRollNumber);
+  return labelRollNumbers(rollNumbers).map(
+    label => label.shortRollNumber ?? label.lines[0],
+  );
 }
 
 const ROLL_NUMBERS_WITH_OUTLIER = [
@@ -32,9 +34,16 @@ describe('createTileLabels', () => {
     ]);
   });
 
+  test('moves an unusually long roll number to the small text', () => {
+    expect(labelRollNumbers(ROLL_NUMBERS_WITH_OUTLIER).at(-1)).toEqual({
+      shortRollNumber: null,
+      lines: ['2020/CSE/0077', 'Student'],
+    });
+  });
+
   test('keeps a compound Arabic first name whole', () => {
     const student = buildStudent('عبد الله أحمد', { rollNo: '1' });
-    expect(listLabels([student])[0].nameLines).toEqual(['عبد الله']);
+    expect(listLabels([student])[0].lines).toEqual(['عبد الله']);
   });
 
   test.each([
@@ -66,13 +75,13 @@ describe('createTileLabels', () => {
     'shows the first name of %s beside a roll number',
     name => {
       expect(
-        listLabels([buildStudent(name, { rollNo: '1' })])[0].nameLines,
+        listLabels([buildStudent(name, { rollNo: '1' })])[0].lines,
       ).toEqual(['Aisha']);
     },
   );
 
   test('shows the whole name without a roll number', () => {
-    expect(listLabels([buildStudent('Aisha Noor Khan')])[0].nameLines).toEqual([
+    expect(listLabels([buildStudent('Aisha Noor Khan')])[0].lines).toEqual([
       'Aisha',
       'Noor Khan',
     ]);
