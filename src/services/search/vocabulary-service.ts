@@ -42,7 +42,7 @@ export function listSpellings(
 }
 
 /** Each letter of `text` that `word` lacks needs an edit. Much cheaper than fuse.js. */
-function hasEnoughLetters(
+function isWithinMissingLetterLimit(
   word: string,
   text: string,
   maxEditCount: number,
@@ -71,7 +71,7 @@ export function listSimilarWords(
   const similarWords = words.filter(
     word =>
       word.length >= text.length - maxEditCount &&
-      hasEnoughLetters(word, text, maxEditCount),
+      isWithinMissingLetterLimit(word, text, maxEditCount),
   );
   return [...new Set(similarWords)];
 }
