@@ -80,7 +80,11 @@ test('reads numbered names without a header above a signature footer', () => {
   ]);
 });
 
-test('does not take the title "Students" for the header', () => {
-  const content = 'Students\nHillside Public\nMrs Hale\nRoll,Name\n1,Ana Ruiz';
+test.each([
+  'Students\nHillside Public\nMrs Hale',
+  'Students,1\nCampus,North\nVenue,Hall\nDuration,2h',
+  'Name,Mrs Hale\nCampus,North\nVenue,Hall\nDuration,2h',
+])('does not take the title block %j for the header', titles => {
+  const content = `${titles}\nRoll,Name\n1,Ana Ruiz`;
   expect(listAddedStudents(content)).toEqual(['Ana Ruiz #1']);
 });

@@ -1,4 +1,4 @@
-import { hasDigit, isNameLike } from '../cell-utils';
+import { hasDigit, isNameLike, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import {
   countFilledCells,
@@ -32,18 +32,20 @@ export function countDataRowsAbove(rows: TableRow[], rowIndex: number): number {
   );
 }
 
-/** Whether several names directly follow a name header of the row. */
+/** Whether several full names directly follow a name header of the row. */
 export function startsNameList(rows: TableRow[], rowIndex: number): boolean {
   const nextRows = rows.slice(rowIndex + 1, rowIndex + 1 + MIN_LIST_NAME_COUNT);
-  const isName = (text: string): boolean =>
+  // Single words can be the labels of a title block: "Campus", "Venue".
+  const isFullName = (text: string): boolean =>
     isNameLike(text) &&
+    !isSingleWord(text) &&
     !hasDigit(text) &&
     !isTitleText(text) &&
     !matchHeader(text);
   return rows[rowIndex].cells.some(
     (cell, column) =>
       isNameHeader(cell) &&
-      getColumnValues(nextRows, column).filter(isName).length ===
+      getColumnValues(nextRows, column).filter(isFullName).length ===
         MIN_LIST_NAME_COUNT,
   );
 }
