@@ -44,7 +44,9 @@ export default function MarkTile({
   const textColor = mark === 'notCounted' ? 'textSecondary' : 'text';
   const borderColor = mark === 'absent' ? palette.outline : palette.border;
   return (
-    <View style={styles.tile}>
+    <View
+      style={[styles.tile, shortRollNumber === null && styles.cornerPadding]}
+    >
       <MarkBackground
         studentId={studentId}
         color={mark === 'present' ? 'successSurface' : 'background'}
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   corner: { position: 'absolute', top: 2, right: 4 },
+  cornerPadding: { paddingTop: 10 },
   rollNumber: { flexShrink: 1 },
 });
