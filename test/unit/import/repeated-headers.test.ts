@@ -81,7 +81,7 @@ test('reads numbered names without a header above a signature footer', () => {
 });
 
 test.each([
-  'Students\nHillside Public\nMrs Hale',
+  'Students\nHillside Public\nSpring Concert\nMrs Hale',
   'Students,1\nCampus,North\nVenue,Hall\nDuration,2h',
   'Name,Mrs Hale\nCampus,North\nVenue,Hall\nDuration,2h',
 ])('does not take the title block %j for the header', titles => {

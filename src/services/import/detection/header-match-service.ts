@@ -83,6 +83,10 @@ export function isKnownHeader(text: string): boolean {
   return matchHeader(text)?.isExact ?? false;
 }
 
+export function isMappableHeader(text: string): boolean {
+  return (matchHeader(text)?.kind ?? 'other') !== 'other';
+}
+
 /** True for "Column1", which Excel gives to a column without a header. */
 export function isGeneratedHeader(text: string): boolean {
   return GENERATED_HEADER.test(text);

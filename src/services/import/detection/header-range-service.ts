@@ -1,6 +1,10 @@
 import type { HeaderRange, TableRow } from '../import-types';
 import { countFilledCells, getCell, listColumns } from '../table-utils';
-import { isNameHeader, matchHeader } from './header-match-service';
+import {
+  isMappableHeader,
+  isNameHeader,
+  matchHeader,
+} from './header-match-service';
 import { findMainRowIndex } from './header-search-service';
 
 const MAX_DATE_ROW_COUNT = 2;
@@ -37,10 +41,6 @@ function isUpperHeaderRow(row: TableRow, mainRow: TableRow): boolean {
     countExactKinds([row]) > 0 &&
     countExactKinds([row, mainRow]) >= countExactKinds([mainRow])
   );
-}
-
-function isMappableHeader(text: string): boolean {
-  return (matchHeader(text)?.kind ?? 'other') !== 'other';
 }
 
 /** The non-empty cells of `row` that are under a name or ID header. */

@@ -8,6 +8,7 @@ import {
 } from '../table-utils';
 import { countDataRowsAbove, startsNameList } from './data-row-service';
 import {
+  isMappableHeader,
   isNameMatch,
   matchHeader,
   type HeaderMatch,
@@ -84,19 +85,21 @@ function scoreRow(rows: TableRow[], rowIndex: number): number {
   return hasSecondMatch ? score + SCORES.secondMatch : score;
 }
 
-/** The first header above a list of names, or else the highest-scoring row. */
+/** The first row with the strongest evidence of being a header. */
 export function findMainRowIndex(rows: TableRow[]): number | null {
   const endIndex = Math.min(rows.length, SEARCH_ROW_COUNT);
   let bestIndex: number | null = null;
   let bestScore = 0;
+  let isBelowNameList = false;
   for (let index = 0; index < endIndex && bestScore < MAX_SCORE; index += 1) {
     const score = scoreRow(rows, index);
-    if (score > bestScore) {
-      if (startsNameList(rows, index)) {
-        return index;
-      }
+    // Below a list of names, "Name, Signature, Date" is a footer.
+    const isFooter =
+      isBelowNameList && rows[index].cells.filter(isMappableHeader).length < 2;
+    if (score > bestScore && !isFooter) {
       bestIndex = index;
       bestScore = score;
+      isBelowNameList = startsNameList(rows, index);
     }
   }
   return bestIndex;
