@@ -101,6 +101,7 @@ test.each([
   'Roll,Name\n7,Ana Ruiz\nTotal,1',
   'Roll,Name\n7,Ana Ruiz\nClass Teacher,Mrs Hale',
   'S.No,Name,Roll\n1,Ana Ruiz,7\nChecked by,Mrs Hale,',
+  'Surname,First name,ID\nRuiz,Ana,7\nPrepared by,Mrs Hale,',
   'Student,ID\nAna Ruiz,7\n"Student, Test",9917',
 ])('flags the last row of %j', content => {
   expect(listAddedStudents(content)).toEqual(['Ana Ruiz #7']);

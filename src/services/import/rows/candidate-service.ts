@@ -3,7 +3,7 @@ import { validateStudentFields } from '../../validation/field-service';
 import { matchHeader } from '../detection/header-match-service';
 import { splitTable, type TableSections } from '../detection/layout-service';
 import type { Candidate, TableLayout, TableRow } from '../import-types';
-import { getCell } from '../table-utils';
+import { getCell, joinCells } from '../table-utils';
 import { createFieldReader, getDataLossReason } from './field-service';
 import { classifyLeadingRows } from './leading-row-service';
 import {
@@ -59,16 +59,24 @@ export function extractCandidates(
     kind => kind === 'serial' || kind === 'number',
   );
 
+  const sortedNameColumns = [...layout.nameColumns].sort(
+    (first, second) => first - second,
+  );
   const readFields = createFieldReader(dataRows, layout);
   const totals: RunningTotals = { studentCount: 0, rollNumberSum: 0 };
   return [...ambiguousRows, ...dataRows].map(row => {
     const { name, rollNo } = readFields(row);
-    const role = getCell(row, roleColumn);
-    const serial = getCell(row, serialColumn);
+    const texts = {
+      name,
+      rollNo,
+      nameInColumnOrder: joinCells(row, sortedNameColumns),
+      role: getCell(row, roleColumn),
+      serial: getCell(row, serialColumn),
+    };
     const validation = validateStudentFields({ name, rollNo });
     const nonStudentReason = flaggedRows.has(row)
       ? LABEL_REASON
-      : getNonStudentReason({ name, rollNo, role, serial }, totals);
+      : getNonStudentReason(texts, totals);
     if (name && !nonStudentReason) {
       totals.studentCount += 1;
       totals.rollNumberSum += Number(rollNo) || 0;

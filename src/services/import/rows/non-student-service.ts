@@ -27,6 +27,8 @@ import {
 export const LABEL_REASON = 'Not a student';
 
 interface RowTexts extends FieldTexts {
+  /** Differs from `name` when the last name column comes first. */
+  nameInColumnOrder: string;
   role: string;
   /** The cell of the serial number column, where a footer often starts. */
   serial: string;
@@ -102,7 +104,7 @@ function isAggregate(
 }
 
 function isLabelRow(
-  { name, rollNo, serial }: RowTexts,
+  { name, nameInColumnOrder, rollNo, serial }: RowTexts,
   totals: RunningTotals,
 ): boolean {
   if (name.endsWith(':') || GENERATED_ACCOUNT_NAMES.includes(name)) {
@@ -118,7 +120,8 @@ function isLabelRow(
     return true;
   }
   return (
-    (isAggregate(rollNo, totals) || !isIdentifier(rollNo)) && isLabel(name)
+    (isAggregate(rollNo, totals) || !isIdentifier(rollNo)) &&
+    [name, nameInColumnOrder].some(isLabel)
   );
 }
 
