@@ -30,6 +30,8 @@ test.each(
     'the title "Students"': 'Students\n1,Ana Ruiz\n2,Ben Okoro\n3,Cara Lund',
     'the title "Students" above the names':
       'Students\nAna Ruiz,1\nBen Okoro,2\nCara Lund,3',
+    'a student count above the list':
+      'Students,3\n1,Ana Ruiz\n2,Ben Okoro\n3,Cara Lund',
     'a numbered list': '1. Ana Ruiz\n2) Ben Okoro\n3 Cara Lund',
     'a form to sign below the list':
       '1,Ana Ruiz\n2,Ben Okoro\n3,Cara Lund\n\nName:,Signature:',

@@ -14,6 +14,7 @@ import {
   type HeaderMatch,
 } from './header-match-service';
 import { isStudentWord } from './synonym-service';
+import { isCountRow } from './title-service';
 
 const SEARCH_ROW_COUNT = 50;
 const NEIGHBOR_DISTANCE = 3;
@@ -79,7 +80,11 @@ function scoreRow(rows: TableRow[], rowIndex: number): number {
   // Titles that resemble data may be about as many as the rows of the table.
   const tableRowCount = rows.length - rowIndex;
   const maxDataRowsAbove = isConclusive ? tableRowCount + 1 : 0;
-  if (score === 0 || countDataRowsAbove(rows, rowIndex) > maxDataRowsAbove) {
+  if (
+    score === 0 ||
+    isCountRow(rows[rowIndex]) ||
+    countDataRowsAbove(rows, rowIndex) > maxDataRowsAbove
+  ) {
     return 0;
   }
   return hasSecondMatch ? score + SCORES.secondMatch : score;

@@ -57,6 +57,14 @@ export function hasOnlyTitleWords(text: string): boolean {
   );
 }
 
+/** True for the title "Students, 30". */
+export function isCountRow(row: TableRow): boolean {
+  const values = row.cells.filter(Boolean);
+  return (
+    values.length === 2 && /^\d+$/.test(values[1]) && isNameHeader(values[0])
+  );
+}
+
 /** A first student may lack a roll number, so a title needs further evidence. */
 export function countTitleRows(rows: TableRow[]): number {
   const { nameColumns, rollColumn } = mapColumns([], rows);
@@ -67,7 +75,7 @@ export function countTitleRows(rows: TableRow[]): number {
 
   function isTitleRow(row: TableRow, index: number): boolean {
     const name = joinCells(row, nameColumns);
-    if (getFirstValue(row).endsWith(':')) {
+    if (getFirstValue(row).endsWith(':') || isCountRow(row)) {
       return true;
     }
     if (countFilledCells(row) > 1 || isIdentifier(getCell(row, rollColumn))) {
