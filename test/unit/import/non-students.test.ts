@@ -128,6 +128,12 @@ test.each(['Learner', 'Monitor', 'Assistant Monitor', 'Student assistant', ''])(
   },
 );
 
+test('keeps a name whose parts resemble a label in column order', () => {
+  expect(listAddedStudents('Surname,First name\nRuiz,Ana\nMale,Des')).toContain(
+    'Des Male',
+  );
+});
+
 test('keeps a roll number that starts with a label', () => {
   expect(listAddedStudents('ID,Name\nSTAFF-001,Ana Ruiz')).toEqual([
     'Ana Ruiz #STAFF-001',

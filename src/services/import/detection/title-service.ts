@@ -1,4 +1,4 @@
-import { hasDigit, parsePhrases, splitWords } from '../cell-utils';
+import { foldPhrase, hasDigit, parsePhrases, splitWords } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import {
   countFilledCells,
@@ -15,6 +15,7 @@ import {
   TITLE_WORDS,
 } from './header-words';
 import { isIdentifier } from './roll-inference-service';
+import { isStudentWord } from './synonym-service';
 
 const titleWords = new Set(parsePhrases(TITLE_WORDS));
 const ambiguousTitleWords = new Set(parsePhrases(AMBIGUOUS_TITLE_WORDS));
@@ -61,7 +62,10 @@ export function hasOnlyTitleWords(text: string): boolean {
 export function isCountRow(row: TableRow): boolean {
   const values = row.cells.filter(Boolean);
   return (
-    values.length === 2 && /^\d+$/.test(values[1]) && isNameHeader(values[0])
+    values.length === 2 &&
+    /^\d+$/.test(values[1]) &&
+    isStudentWord(foldPhrase(values[0])) &&
+    isNameHeader(values[0])
   );
 }
 

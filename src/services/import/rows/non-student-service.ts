@@ -121,7 +121,7 @@ function isLabelRow(
   }
   return (
     (isAggregate(rollNo, totals) || !isIdentifier(rollNo)) &&
-    [name, nameInColumnOrder].some(isLabel)
+    (isLabel(name) || labelPattern.test(foldPhrase(nameInColumnOrder)))
   );
 }
 
