@@ -6,7 +6,10 @@ import type {
   Student,
 } from '../../types/entities';
 import { getEndOfDay } from '../../utils/date-utils';
-import { isInEnrollmentGap } from '../students/enrollment-service';
+import {
+  isAddedAfter,
+  isInEnrollmentGap,
+} from '../students/enrollment-service';
 import { hasLeftBy } from '../students/roster-service';
 import type { MarksByStudentId } from './marking-service';
 import { createMarkLookup } from './session-record-service';
@@ -35,8 +38,8 @@ function findLateJoiners({
   today,
 }: MarkingContext): Student[] {
   const endOfDay = getEndOfDay(date).getTime();
-  const laterStudents = roster.filter(
-    student => Date.parse(student.createdAt) > endOfDay,
+  const laterStudents = roster.filter(student =>
+    isAddedAfter(student, endOfDay),
   );
   if (date === today || laterStudents.length === 0) {
     return [];
@@ -72,8 +75,7 @@ function createSavedSessionMarks(
     if (savedMark !== 'notCounted') {
       marks.set(student.id, savedMark);
     } else if (!hasLeftBy(student, date)) {
-      const joinsToday =
-        date === today && Date.parse(student.createdAt) > savedAt;
+      const joinsToday = date === today && isAddedAfter(student, savedAt);
       marks.set(student.id, joinsToday ? 'absent' : 'notCounted');
     }
   }
@@ -97,12 +99,12 @@ export function applyDraft(
   const getDraftMark = createMarkLookup(draft);
   const storedAt = Date.parse(draft.updatedAt);
   const marks = new Map(initialMarks);
-  for (const { id, createdAt } of roster) {
-    const draftMark = getDraftMark(id);
+  for (const student of roster) {
+    const draftMark = getDraftMark(student.id);
     const isAddedSince =
-      draftMark === 'notCounted' && Date.parse(createdAt) > storedAt;
-    if (marks.has(id) && !isAddedSince) {
-      marks.set(id, draftMark);
+      draftMark === 'notCounted' && isAddedAfter(student, storedAt);
+    if (marks.has(student.id) && !isAddedSince) {
+      marks.set(student.id, draftMark);
     }
   }
   return marks;

@@ -28,13 +28,20 @@ export function isInEnrollmentGap(
   return enrollmentGaps.some(gap => isDateInRange(date, gap));
 }
 
+export function isAddedAfter(
+  student: Student,
+  epochMilliseconds: number,
+): boolean {
+  return Date.parse(student.createdAt) > epochMilliseconds;
+}
+
 /** Whether `date` is before the student was added, or in an enrollment gap. */
 export function isOutsideEnrollment(
   student: Student,
   date: LocalDate,
 ): boolean {
   return (
-    Date.parse(student.createdAt) > getEndOfDay(date).getTime() ||
+    isAddedAfter(student, getEndOfDay(date).getTime()) ||
     isInEnrollmentGap(student, date)
   );
 }
