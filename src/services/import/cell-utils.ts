@@ -56,3 +56,8 @@ export function isNameLike(text: string): boolean {
     !(isSingleWord(text) && hasDigit(text))
   );
 }
+
+/** True for "Ana Ruiz", false for "Ana" and "Student 1". */
+export function isFullNameLike(text: string): boolean {
+  return isNameLike(text) && !isSingleWord(text) && !hasDigit(text);
+}

@@ -1,4 +1,4 @@
-import { hasDigit, isNameLike, isSingleWord } from '../cell-utils';
+import { isFullNameLike } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import {
   countFilledCells,
@@ -37,11 +37,7 @@ export function startsNameList(rows: TableRow[], rowIndex: number): boolean {
   const nextRows = rows.slice(rowIndex + 1, rowIndex + 1 + MIN_LIST_NAME_COUNT);
   // Single words can be the labels of a title block: "Campus", "Venue".
   const isFullName = (text: string): boolean =>
-    isNameLike(text) &&
-    !isSingleWord(text) &&
-    !hasDigit(text) &&
-    !isTitleText(text) &&
-    !matchHeader(text);
+    isFullNameLike(text) && !isTitleText(text) && !matchHeader(text);
   return rows[rowIndex].cells.some(
     (cell, column) =>
       isNameHeader(cell) &&

@@ -1,4 +1,4 @@
-import { hasDigit, isNameLike, isSingleWord } from '../cell-utils';
+import { isFullNameLike, isNameLike, isSingleWord } from '../cell-utils';
 import type { TableRow } from '../import-types';
 import { isMajority, listColumns } from '../table-utils';
 import {
@@ -45,10 +45,7 @@ function omitSparseFullNames(columns: Column[]): Column[] {
 }
 
 function hasNameValues({ values }: Column): boolean {
-  return isMajority(
-    values,
-    value => isNameLike(value) && !isSingleWord(value) && !hasDigit(value),
-  );
+  return isMajority(values, isFullNameLike);
 }
 
 function hasFullNameValues({ match, values }: Column): boolean {
