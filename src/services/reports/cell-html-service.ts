@@ -13,11 +13,15 @@ const MARK_SYMBOLS: Record<Mark, string> = {
   notCounted: '–',
 };
 
-export const SUMMARY_HEADER_CELLS =
-  '<th>Present</th><th>Month</th><th>Overall</th>';
+const SUMMARY_HEADER_CELLS = '<th>Present</th><th>Month</th><th>Overall</th>';
 
 export function renderColumns(width: number, columnCount: number = 1): string {
   return `<col span="${columnCount}" style="width:${width}px">`;
+}
+
+/** The columns and the header row, which ends with the summary headers. */
+export function renderTableHead(columns: string[], cells: string[]): string {
+  return `${columns.join('')}<thead><tr>${cells.join('')}${SUMMARY_HEADER_CELLS}</tr></thead>`;
 }
 
 export function renderWeekday(date: LocalDate): string {

@@ -6,8 +6,8 @@ import {
   renderMarkCell,
   renderPercentCell,
   renderSummaryCells,
+  renderTableHead,
   renderWeekday,
-  SUMMARY_HEADER_CELLS,
 } from './cell-html-service';
 import {
   calculateRowAreaHeight,
@@ -41,9 +41,8 @@ function renderTableHeader(
       ({ date }) =>
         `<th>${formatDate(date, 'dayOfMonth')}${renderWeekday(date)}</th>`,
     ),
-    SUMMARY_HEADER_CELLS,
   ];
-  return `${columns.join('')}<thead><tr>${cells.join('')}</tr></thead>`;
+  return renderTableHead(columns, cells);
 }
 
 function renderStudentRow(

@@ -6,8 +6,8 @@ import {
   renderColumns,
   renderMarkCell,
   renderSummaryCells,
+  renderTableHead,
   renderWeekday,
-  SUMMARY_HEADER_CELLS,
 } from './cell-html-service';
 import { formatMonthRange } from './month-range-service';
 import {
@@ -33,9 +33,8 @@ function renderTableHeader(): string {
   const cells = [
     '<th class="label">Attendance</th>',
     ...DAYS_OF_MONTH.map(day => `<th>${day}</th>`),
-    SUMMARY_HEADER_CELLS,
   ];
-  return `${columns.join('')}<thead><tr>${cells.join('')}</tr></thead>`;
+  return renderTableHead(columns, cells);
 }
 
 function renderMonthRow({ month, sessions, rows: [row] }: ReportMonth): string {
