@@ -2,6 +2,13 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADII = { badge: 8, row: 12, card: 14, modal: 20, pill: 999 };
 
+/** Lays out an icon, texts and controls side by side. */
+export const ROW_STYLE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.md,
+} as const;
+
 export const SCREEN_GUTTER = SPACING.lg;
 export const MAX_CONTENT_WIDTH = 720;
 export const MIN_TOUCH_SIZE = 48;

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import { SPACING, TONE_COLORS } from '../../themes';
+import { ROW_STYLE, SPACING, TONE_COLORS } from '../../themes';
 import type { Tone } from '../../types/tones';
 import TextButton from '../buttons/TextButton';
 import ThemedIcon from '../icons/ThemedIcon';
@@ -41,6 +41,6 @@ export default function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  banner: ROW_STYLE,
   message: { flex: 1, paddingVertical: SPACING.md },
 });

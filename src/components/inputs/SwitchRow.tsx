@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useAnimationDuration } from '../../hooks/useAnimationDuration';
 import { usePalette } from '../../hooks/usePalette';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../themes';
+import { MIN_TOUCH_SIZE, RADII, ROW_STYLE } from '../../themes';
 import PressableSurface from '../buttons/PressableSurface';
 import ThemedText from '../texts/ThemedText';
 
@@ -58,13 +58,7 @@ export default function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: 10,
-  },
+  row: { ...ROW_STYLE, minHeight: MIN_TOUCH_SIZE, paddingVertical: 10 },
   texts: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: RADII.pill },
   thumb: { width: 22, height: 22, borderRadius: RADII.pill },

@@ -10,7 +10,7 @@ import {
   isEnrolled,
   ROLL_NUMBER_PREFIX,
 } from '../../services/students/roster-service';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 import type {
   AttendanceCounts,
   ClassGroup,
@@ -89,12 +89,7 @@ function StudentListItem({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 10,
-  },
+  row: { ...ROW_STYLE, paddingVertical: 10 },
   texts: { flex: 1 },
   status: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

@@ -2,7 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import { MAX_CONTENT_WIDTH, RADII, SCREEN_GUTTER, SPACING } from '../../themes';
+import {
+  MAX_CONTENT_WIDTH,
+  RADII,
+  ROW_STYLE,
+  SCREEN_GUTTER,
+  SPACING,
+} from '../../themes';
 import { hideToast, type ToastContent } from '../../utils/toast-utils';
 import TextButton from '../buttons/TextButton';
 import ThemedIcon from '../icons/ThemedIcon';
@@ -56,18 +62,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    ...ROW_STYLE,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     pointerEvents: 'box-none',
   },
   content: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    ...ROW_STYLE,
     paddingVertical: SPACING.lg,
     pointerEvents: 'none',
   },

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MarkIndicator } from '../../components';
 import { usePalette } from '../../hooks/usePalette';
-import { RADII, SPACING } from '../../themes';
+import { RADII, ROW_STYLE, SPACING } from '../../themes';
 
 const ROWS = [
   { mark: 'present', surface: 'successSurface', nameWidth: 96 },
@@ -32,9 +32,7 @@ export default function RegisterIllustration(): JSX.Element {
 const styles = StyleSheet.create({
   rows: { gap: SPACING.sm, width: 210 },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    ...ROW_STYLE,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADII.row,

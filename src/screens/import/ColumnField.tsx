@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { PressableSurface, ThemedIcon, ThemedText } from '../../components';
-import { MIN_TOUCH_SIZE, SPACING } from '../../themes';
+import { MIN_TOUCH_SIZE, ROW_STYLE, SPACING } from '../../themes';
 import ColumnChooserModal, {
   type ColumnChoiceProps,
 } from './ColumnChooserModal';
@@ -46,12 +46,6 @@ export default function ColumnField(props: ColumnChoiceProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: SPACING.sm,
-  },
+  row: { ...ROW_STYLE, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.sm },
   summary: { flex: 1 },
 });

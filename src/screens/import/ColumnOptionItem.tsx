@@ -6,7 +6,7 @@ import {
   PressableSurface,
   ThemedText,
 } from '../../components';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 
 interface ColumnOptionItemProps {
   role: 'checkbox' | 'radio';
@@ -52,11 +52,6 @@ export default function ColumnOptionItem({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  row: { ...ROW_STYLE, paddingVertical: SPACING.sm },
   texts: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import {
 import { useIsCompact } from '../../hooks/useIsCompact';
 import type { ImportRow } from '../../services/import/import-types';
 import { formatRollNumber } from '../../services/students/roster-service';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 import { joinDetails } from '../../utils/text-utils';
 
 const STATUS_BADGES = {
@@ -84,13 +84,7 @@ function ImportRowItem({ row, onToggle }: ImportRowItemProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 56,
-    paddingVertical: SPACING.sm,
-  },
+  row: { ...ROW_STYLE, minHeight: 56, paddingVertical: SPACING.sm },
   rowNumber: { minWidth: 20 },
   inlineContent: {
     flex: 1,

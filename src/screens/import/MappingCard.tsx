@@ -12,7 +12,7 @@ import {
 import { listColumnOptions } from '../../services/import/column-option-service';
 import type { ClassList } from '../../services/import/import-service';
 import type { TableLayout } from '../../services/import/import-types';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 import { joinDetails } from '../../utils/text-utils';
 import ColumnField from './ColumnField';
 
@@ -78,11 +78,6 @@ export default function MappingCard({
 }
 
 const styles = StyleSheet.create({
-  fileRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  fileRow: { ...ROW_STYLE, paddingVertical: SPACING.sm },
   fileTexts: { flex: 1 },
 });

@@ -2,7 +2,12 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MarkIndicator, ThemedText } from '../../components';
 import { usePalette } from '../../hooks/usePalette';
-import { MAX_FIXED_FONT_SCALE, SPACING, type ColorName } from '../../themes';
+import {
+  MAX_FIXED_FONT_SCALE,
+  ROW_STYLE,
+  SPACING,
+  type ColorName,
+} from '../../themes';
 import type { Mark, Student } from '../../types/entities';
 import { MARK_LABELS } from './mark-labels';
 import MarkBackground from './MarkBackground';
@@ -74,9 +79,7 @@ export default function MarkRow({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    ...ROW_STYLE,
     minHeight: 56,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,

@@ -10,7 +10,7 @@ import {
   ThemedText,
 } from '../../components';
 import type { MarkedMonth } from '../../services/reports/marked-month-service';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 import { formatDate } from '../../utils/date-utils';
 import { formatCount } from '../../utils/text-utils';
 
@@ -58,11 +58,6 @@ export default function ReportMonthList({
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, marginTop: SPACING.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 10,
-  },
+  row: { ...ROW_STYLE, paddingVertical: 10 },
   texts: { flex: 1 },
 });

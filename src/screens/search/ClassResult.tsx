@@ -15,7 +15,7 @@ import {
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectEnrolledCount } from '../../redux';
 import type { SearchMatch } from '../../services/search/types';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 import type { ClassGroup } from '../../types/entities';
 import { formatCount, joinDetails } from '../../utils/text-utils';
 
@@ -74,9 +74,7 @@ function ClassResult({
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    ...ROW_STYLE,
     marginVertical: SPACING.xs,
     paddingVertical: SPACING.lg,
   },

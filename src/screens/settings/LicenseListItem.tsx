@@ -8,7 +8,7 @@ import {
   ThemedIcon,
   ThemedText,
 } from '../../components';
-import { SPACING } from '../../themes';
+import { ROW_STYLE, SPACING } from '../../themes';
 
 interface LicenseListItemProps {
   name: string;
@@ -56,12 +56,7 @@ export default function LicenseListItem({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
+  row: { ...ROW_STYLE, paddingVertical: SPACING.md },
   titles: { flex: 1 },
   textCard: { marginBottom: SPACING.md, paddingVertical: SPACING.lg },
 });

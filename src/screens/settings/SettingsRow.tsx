@@ -3,7 +3,7 @@ import type { JSX, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PressableSurface, ThemedIcon, ThemedText } from '../../components';
 import { usePalette } from '../../hooks/usePalette';
-import { DISABLED_OPACITY, SPACING } from '../../themes';
+import { DISABLED_OPACITY, ROW_STYLE } from '../../themes';
 
 interface SettingsRowProps {
   icon: ReactNode;
@@ -69,12 +69,7 @@ export default function SettingsRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 14,
-  },
+  row: { ...ROW_STYLE, paddingVertical: 14 },
   disabledIcon: { opacity: DISABLED_OPACITY },
   texts: { flex: 1 },
 });
