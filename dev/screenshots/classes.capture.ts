@@ -32,6 +32,7 @@ test('class list @tablet', async ({ page, captureScreen }) => {
   await longPressControl(getClassCard(page, 'Chemistry 12A'));
   await captureScreen('class-menu');
   await pressButton(page, 'Delete');
+  await getControl(page, 'button', 'Cancel').waitFor();
   await captureScreen('class-delete');
 });
 
