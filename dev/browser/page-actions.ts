@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_DURATION_MS = 900;
@@ -64,4 +65,28 @@ export async function createClass(
 
 export function getStudentToggle(page: Page, rollNo: number): Locator {
   return getControl(page, 'checkbox', new RegExp(`, Roll ${rollNo},`));
+}
+
+/** Starts on Export PDF. Returns the tab that shows the report. */
+export async function shareReport(page: Page): Promise<Page> {
+  const [reportTab] = await Promise.all([
+    page.waitForEvent('popup'),
+    pressButton(page, 'Share PDF'),
+  ]);
+  return reportTab;
+}
+
+/** Starts on Settings. Returns the saved file. */
+export async function saveBackup(
+  page: Page,
+): Promise<{ fileName: string; content: Buffer }> {
+  await pressButton(page, 'Back up data');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Save to a file'),
+  ]);
+  return {
+    fileName: download.suggestedFilename(),
+    content: readFileSync(await download.path()),
+  };
 }

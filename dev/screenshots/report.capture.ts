@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { PAGE } from '../../src/themes/report-metrics';
-import { getControl, openClass, pressButton } from '../browser/page-actions';
+import {
+  getControl,
+  openClass,
+  pressButton,
+  shareReport,
+} from '../browser/page-actions';
 import { test } from './capture-test';
 
 const A4_VIEWPORT = { width: PAGE.width, height: 793 };
@@ -12,10 +17,7 @@ async function openClassExport(page: Page, className: string): Promise<void> {
 
 /** Shares the report, and replaces the app in `page` with its first page. */
 async function showReportPage(page: Page): Promise<void> {
-  const [reportTab] = await Promise.all([
-    page.waitForEvent('popup'),
-    pressButton(page, 'Share PDF'),
-  ]);
+  const reportTab = await shareReport(page);
   await reportTab.waitForLoadState();
   const html = await reportTab.content();
   await reportTab.close();

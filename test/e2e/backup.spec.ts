@@ -6,6 +6,7 @@ import {
   openClass,
   pickFile,
   pressButton,
+  saveBackup,
 } from '../../dev/browser/page-actions';
 import { test } from '../../dev/browser/preview-test';
 
@@ -18,20 +19,10 @@ test('a saved backup restores into empty storage with the same percentages', asy
   const expectedText = await firstStudentRow.textContent();
   await pressButton(page, 'Back');
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Back up data');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Save to a file'),
-  ]);
-  const content = readFileSync(await download.path());
+  const { fileName, content } = await saveBackup(page);
 
   await page.goto('/');
-  await pickFile(
-    page,
-    'Restore from a backup',
-    download.suggestedFilename(),
-    content,
-  );
+  await pickFile(page, 'Restore from a backup', fileName, content);
   await pressButton(page, 'Replace');
   await expect(getVisibleText(page, 'Backup restored')).toBeVisible();
   await page.reload();

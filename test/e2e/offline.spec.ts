@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import {
   createClass,
@@ -8,6 +7,8 @@ import {
   getVisibleText,
   pickFile,
   pressButton,
+  saveBackup,
+  shareReport,
 } from '../../dev/browser/page-actions';
 import { test } from '../../dev/browser/preview-test';
 import { writeWorkbook } from '../../dev/data/class-list-generator';
@@ -44,10 +45,7 @@ async function markAndCorrectToday(page) {
 
 async function exportReport(page) {
   await pressButton(page, 'Export PDF');
-  const [reportTab] = await Promise.all([
-    page.waitForEvent('popup'),
-    pressButton(page, 'Share PDF'),
-  ]);
+  const reportTab = await shareReport(page);
   await getVisibleText(reportTab, 'Benjamin').waitFor();
   await reportTab.close();
   await pressButton(page, 'Back');
@@ -55,19 +53,10 @@ async function exportReport(page) {
 
 async function backUpAndRestore(page) {
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Back up data');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Save to a file'),
-  ]);
+  const { content } = await saveBackup(page);
   await pickFile(page, 'Restore data', 'other.json', '{}');
   await pressButton(page, 'OK');
-  await pickFile(
-    page,
-    'Restore data',
-    'backup.json',
-    readFileSync(await download.path()),
-  );
+  await pickFile(page, 'Restore data', 'backup.json', content);
   await pressButton(page, 'Replace');
 }
 

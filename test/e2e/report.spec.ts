@@ -3,6 +3,7 @@ import {
   getControl,
   openClass,
   pressButton,
+  shareReport,
 } from '../../dev/browser/page-actions';
 import { test } from '../../dev/browser/preview-test';
 import {
@@ -56,10 +57,7 @@ test('Share PDF opens the report in a new tab', async ({ page }) => {
   await page.goto('/?sample');
   await openClass(page, 'Physics 11B');
   await pressButton(page, 'Export PDF');
-  const [reportTab] = await Promise.all([
-    page.waitForEvent('popup'),
-    pressButton(page, 'Share PDF'),
-  ]);
+  const reportTab = await shareReport(page);
   await expect(getControl(reportTab, 'heading', 'March 2027')).toHaveCount(2);
 });
 
