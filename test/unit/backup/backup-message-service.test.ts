@@ -30,8 +30,8 @@ test('formatRecordCounts uses singular nouns for counts of 1', () => {
     students: [buildStudent('Asha')],
     sessions: [buildSession(TODAY, { present: ['Asha'] })],
   });
-  expect(formatRecordCounts(register)).toMatch(
-    /^1\sclass · 1\sstudent · 1\sday$/,
+  expect(formatRecordCounts(register)).toBe(
+    '1\u00A0class · 1\u00A0student · 1\u00A0day',
   );
 });
 
